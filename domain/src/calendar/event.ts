@@ -1,0 +1,30 @@
+import type { PlainDate } from '../time/dates.ts';
+import type { IsoInstant } from '../time/instants.ts';
+
+export const EVENT_TYPES = ['custody', 'school', 'appointment', 'activity', 'other'] as const;
+
+export type EventType = (typeof EVENT_TYPES)[number];
+
+/** For a repeating event, `start` and `end` are those of the first occurrence. */
+export type FamilyEvent = {
+  id: string;
+  familyId: string;
+  type: EventType;
+  title: string;
+  childIds: string[];
+  start: IsoInstant;
+  end: IsoInstant;
+  allDay: boolean;
+  rrule: string | null;
+  /** The last day on which an occurrence may start. */
+  until: PlainDate | null;
+  /** Days on which no occurrence starts. */
+  exceptions: PlainDate[];
+  custodyParentId: string | null;
+  isSwap: boolean;
+  location: string;
+  notes: string;
+  reminderOffsetsMin: number[];
+  updatedBy: string;
+  updatedAt: IsoInstant;
+};

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { MAX_NAME_LENGTH, requiredText } from '../fields.ts';
+import { toInstant, type Instant, type IsoInstant } from '../time/instants.ts';
+import { isKnownZone } from '../time/zones.ts';
+import { displayNameField } from './member.ts';
+
+export const TRIAL_DAYS = 30;
+
+export type Entitlement = 'trial' | 'active' | 'expired';
+
+export type Family = {
+  id: string;
+  name: string;
+  ownerId: string;
+  timezone: string;
+  trialEndsAt: IsoInstant;
+  entitlement: Entitlement;
+};
+
+export const newFamilySchema = z.object({
+  name: requiredText(MAX_NAME_LENGTH, 'Enter a family name'),
+  displayName: displayNameField,
+  timezone: z.string().trim().refine(isKnownZone, 'This time zone is not known'),
+});
+
+export type NewFamily = z.output<typeof newFamilySchema>;
+
+/** A trial runs out without anything being written, so ask here and not the stored field. */
+export const entitlementAt = (
+  family: Pick<Family, 'entitlement' | 'trialEndsAt'>,
+  now: Instant,
+): Entitlement =>
+  family.entitlement === 'trial' && now >= toInstant(family.trialEndsAt)
+    ? 'expired'
+    : family.entitlement;

@@ -1,0 +1,2 @@
+export * from './prefs.ts';
+export * from './push.ts';
