@@ -1,0 +1,12 @@
+import { renewSession } from '../auth/sessions.ts';
+import type { Routes } from '../http/routes.ts';
+import { readAccount } from './queries.ts';
+
+export const accountRoutes: Routes = async server => {
+  const { database, services, vault } = server;
+
+  server.get('/me', async ({ sessionId, userId }) => {
+    await renewSession(database, sessionId, services.clock.now());
+    return readAccount(database, vault, userId);
+  });
+};

@@ -1,0 +1,103 @@
+import helmet from '@fastify/helmet';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+
+import { accountRoutes } from './account/routes.ts';
+import { requireSession } from './auth/requireSession.ts';
+import { signInRoutes, signOutRoutes } from './auth/routes.ts';
+import type { ReceiptChecker } from './billing/receiptChecker.ts';
+import { billingRoutes } from './billing/routes.ts';
+import { changeRoutes } from './changes/routes.ts';
+import { childRoutes } from './children/routes.ts';
+import type { Clock } from './clock.ts';
+import { connect, type Database } from './database/connect.ts';
+import { createStore, type Store } from './database/store.ts';
+import { createVault, type Vault } from './database/vault.ts';
+import { doseRoutes } from './doses/routes.ts';
+import { eventRoutes } from './events/routes.ts';
+import { familyRoutes } from './families/routes.ts';
+import { healthRoutes } from './http/health.ts';
+import { limitRequestRates, MAX_BODY_BYTES } from './http/limits.ts';
+import { logSerializers } from './http/logging.ts';
+import { replyToError, replyToUnknownRoute } from './http/replyToError.ts';
+import { invitePageRoutes } from './invites/page.ts';
+import { inviteRoutes } from './invites/routes.ts';
+import { liveRoutes } from './live/routes.ts';
+import type { Mailer } from './mail/mailer.ts';
+import { medicationRoutes } from './medications/routes.ts';
+import { memberRoutes } from './members/routes.ts';
+import { notificationRoutes } from './notifications/routes.ts';
+import type { Settings } from './settings.ts';
+import { taskRoutes } from './tasks/routes.ts';
+
+/** What the entry point hands in. */
+export type Services = {
+  clock: Clock;
+  mailer: Mailer;
+  receiptChecker: ReceiptChecker;
+};
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    settings: Settings;
+    services: Services;
+    /** Outside row-level security. A route that acts for a member uses `store`. */
+    database: Database;
+    store: Store;
+    vault: Vault;
+  }
+}
+
+const signedInRoutes = async (server: FastifyInstance): Promise<void> => {
+  requireSession(server);
+  await server.register(accountRoutes);
+  await server.register(billingRoutes);
+  await server.register(changeRoutes);
+  await server.register(childRoutes);
+  await server.register(doseRoutes);
+  await server.register(eventRoutes);
+  await server.register(familyRoutes);
+  await server.register(inviteRoutes);
+  await server.register(medicationRoutes);
+  await server.register(memberRoutes);
+  await server.register(notificationRoutes);
+  await server.register(signOutRoutes);
+  await server.register(taskRoutes);
+};
+
+export const buildServer = async (
+  settings: Settings,
+  services: Services,
+): Promise<FastifyInstance> => {
+  const server = Fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: settings.TRUSTED_PROXIES,
+    logger: { level: settings.LOG_LEVEL, serializers: logSerializers },
+  });
+  const database = connect(settings.DATABASE_URL, error => server.log.warn(error));
+  const vault = createVault(settings.DATA_KEYS);
+
+  server.decorate('settings', settings);
+  server.decorate('services', services);
+  server.decorate('database', database);
+  server.decorate('vault', vault);
+  server.decorate('store', createStore(database, vault, services.clock));
+  // Else a connection that is busy when the server closes holds it open while it idles afterwards.
+  server.addHook('preClose', async () => {
+    server.server.keepAliveTimeout = 1;
+  });
+  server.addHook('onClose', () => database.destroy());
+
+  server.setValidatorCompiler(validatorCompiler);
+  server.setErrorHandler(replyToError);
+  server.setNotFoundHandler(replyToUnknownRoute);
+  await server.register(helmet);
+  await limitRequestRates(server);
+
+  await server.register(healthRoutes);
+  await server.register(invitePageRoutes);
+  await server.register(liveRoutes);
+  await server.register(signInRoutes);
+  await server.register(signedInRoutes);
+  return server;
+};

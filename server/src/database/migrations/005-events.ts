@@ -1,0 +1,49 @@
+export const events = `
+create table events (
+  id uuid primary key,
+  family_id uuid not null references families on delete cascade,
+  type text not null,
+  starts_at timestamptz not null,
+  ends_at timestamptz not null check (ends_at > starts_at),
+  all_day boolean not null,
+  rrule text,
+  until date,
+  exceptions text[] not null,
+  custody_parent_id uuid,
+  is_swap boolean not null,
+  reminder_offsets_min integer[] not null,
+  updated_by uuid not null,
+  updated_at timestamptz not null,
+  revision bigint not null,
+  sealed bytea not null,
+  unique (family_id, id),
+  foreign key (family_id, custody_parent_id) references profiles (family_id, user_id)
+    on delete cascade
+);
+create index on events (family_id, revision);
+
+-- A table of its own, because a policy can hide a row but not an element of an array.
+create table event_children (
+  family_id uuid not null,
+  event_id uuid not null,
+  child_id uuid not null,
+  primary key (event_id, child_id),
+  foreign key (family_id, event_id) references events (family_id, id) on delete cascade,
+  foreign key (family_id, child_id) references children (family_id, id) on delete cascade
+);
+create index on event_children (child_id);
+
+alter table event_children enable row level security;
+grant select, insert, delete on event_children to twinporch_member;
+create policy parents_manage on event_children
+  using (family_id = any(array(select app.parent_families())));
+create policy caregivers_read on event_children for select
+  using (child_id = any(array(select app.assigned_children())));
+
+alter table events enable row level security;
+grant select, insert, update, delete on events to twinporch_member;
+create policy parents_manage on events
+  using (family_id = any(array(select app.parent_families())));
+create policy caregivers_read on events for select
+  using (exists (select from event_children where event_id = events.id));
+`;

@@ -1,0 +1,10 @@
+import type { Family } from '@twinporch/domain';
+
+import type { Sealed } from '../database/vault.ts';
+
+export type FamilyTables = {
+  families: Omit<Family, 'name' | 'ownerId'> & {
+    revision: number;
+    sealed: Sealed<Pick<Family, 'name'>>;
+  };
+};

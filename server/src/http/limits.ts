@@ -1,0 +1,24 @@
+import rateLimit from '@fastify/rate-limit';
+import { MINUTE } from '@twinporch/domain';
+import type { FastifyInstance } from 'fastify';
+
+import { Refusal } from './refusal.ts';
+
+export const MAX_BODY_BYTES = 64 * 1024;
+export const MAX_SOCKET_MESSAGE_BYTES = 1024;
+
+const REQUESTS_PER_MINUTE = 3000;
+
+/** For each client address, on each sign-in route. */
+export const SIGN_IN_RATE = { max: 100, timeWindow: 10 * MINUTE };
+
+/** Counts by user, or by client address where nobody is signed in. */
+export const limitRequestRates = async (server: FastifyInstance): Promise<void> => {
+  await server.register(rateLimit, {
+    max: REQUESTS_PER_MINUTE,
+    timeWindow: MINUTE,
+    keyGenerator: request => request.userId || request.ip,
+    errorResponseBuilder: (_, { after }) =>
+      new Refusal(429, 'too_many_requests', `Too many requests. Try again in ${after}.`),
+  });
+};

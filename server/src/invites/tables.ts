@@ -1,0 +1,3 @@
+import type { Invite } from '@twinporch/domain';
+
+export type InviteTables = { invites: Invite & { tokenHash: Buffer; revision: number } };

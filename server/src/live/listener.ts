@@ -1,0 +1,40 @@
+import pg from 'pg';
+
+import { CHANNEL, type Broadcast } from './broadcast.ts';
+
+const RETRY_MS = 500;
+
+type Handlers = {
+  onBroadcast: (news: Broadcast) => void;
+  /** The connection broke and is back. Broadcasts in between were missed. */
+  onResumed: () => void;
+  onError: (error: unknown) => void;
+};
+
+/** Listens on a connection of its own, and reconnects until the returned function is called. */
+export const listenForBroadcasts = async (
+  url: string,
+  { onBroadcast, onResumed, onError }: Handlers,
+): Promise<() => Promise<void>> => {
+  let client: pg.Client;
+  let retry: ReturnType<typeof setTimeout>;
+
+  const listenAgainSoon = (): void => {
+    retry = setTimeout(() => listen().then(onResumed, onError), RETRY_MS);
+  };
+
+  const listen = async (): Promise<void> => {
+    client = new pg.Client({ connectionString: url, keepAlive: true });
+    client.on('error', onError);
+    client.once('end', listenAgainSoon);
+    client.on('notification', ({ payload }) => payload && onBroadcast(JSON.parse(payload)));
+    await client.connect();
+    await client.query(`listen ${CHANNEL}`);
+  };
+
+  await listen();
+  return async () => {
+    clearTimeout(retry);
+    await client.off('end', listenAgainSoon).end();
+  };
+};

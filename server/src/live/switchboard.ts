@@ -1,0 +1,45 @@
+import type { WebSocket } from '@fastify/websocket';
+import { SESSION_ENDED_CLOSE_CODE } from '@twinporch/domain';
+
+import type { Session } from '../auth/sessions.ts';
+import type { Broadcast } from './broadcast.ts';
+
+const SERVICE_RESTART_CLOSE_CODE = 1012;
+
+type Line = { socket: WebSocket; sessionId: string };
+
+/** The signed-in sockets of this process. */
+export type Switchboard = {
+  plugIn: (socket: WebSocket, session: Session) => void;
+  deliver: (news: Broadcast) => void;
+  /** A phone whose socket closes reconnects and catches up. */
+  hangUpAll: () => void;
+};
+
+export const createSwitchboard = (): Switchboard => {
+  const linesByUser = new Map<string, Set<Line>>();
+
+  return {
+    plugIn: (socket, { id: sessionId, userId }) => {
+      const line = { socket, sessionId };
+      const lines = linesByUser.get(userId) ?? new Set();
+      linesByUser.set(userId, lines.add(line));
+      socket.once('close', () => {
+        lines.delete(line);
+        if (lines.size === 0) linesByUser.delete(userId);
+      });
+    },
+    deliver: news => {
+      const lines = news.userIds.flatMap(userId => [...(linesByUser.get(userId) ?? [])]);
+      for (const { socket, sessionId } of lines) {
+        if ('message' in news) socket.send(JSON.stringify(news.message));
+        else if (news.endedSessionId === sessionId) socket.close(SESSION_ENDED_CLOSE_CODE);
+      }
+    },
+    hangUpAll: () => {
+      for (const lines of linesByUser.values()) {
+        lines.forEach(({ socket }) => socket.close(SERVICE_RESTART_CLOSE_CODE));
+      }
+    },
+  };
+};

@@ -1,0 +1,19 @@
+import { noStoreBilling } from './billing/receiptChecker.ts';
+import { systemClock } from './clock.ts';
+import { createSmtpMailer } from './mail/mailer.ts';
+import { readSettings } from './settings.ts';
+import { startServer } from './start.ts';
+
+try {
+  const settings = readSettings(process.env);
+  const server = await startServer(settings, {
+    clock: systemClock,
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    receiptChecker: noStoreBilling,
+  });
+  process.once('SIGTERM', () => server.close());
+  process.once('SIGINT', () => server.close());
+} catch (error) {
+  console.error(`Twinporch cannot start: ${error instanceof Error ? error.message : error}`);
+  process.exit(1);
+}
