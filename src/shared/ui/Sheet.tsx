@@ -1,0 +1,87 @@
+import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { createContext, useEffect, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colours, MOTION_MS, sizes } from '../theme.ts';
+import { Heading } from './Heading.tsx';
+import { useCoverScreen } from './SheetHost.tsx';
+import { useBackButton } from './useBackButton.ts';
+
+export const InSheetContext = createContext(false);
+
+const SLIDE = { duration: MOTION_MS };
+
+const Scrim = (props: BottomSheetBackdropProps) => (
+  <BottomSheetBackdrop
+    {...props}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    style={[props.style, styles.scrim]}
+  />
+);
+
+const Ground = ({ style }: BottomSheetBackgroundProps) => <View style={[style, styles.ground]} />;
+
+const Grip = () => <View style={styles.grip} />;
+
+type SheetProps = { title?: string; text?: string; onClose: () => void; children: ReactNode };
+
+/**
+ * Open for as long as it is rendered. Its children are drawn by `SheetHost`, a render later, so a
+ * text field's state has to live in a child or fast typing drops letters.
+ */
+export const Sheet = ({ title, text, onClose, children }: SheetProps) => {
+  const insets = useSafeAreaInsets();
+  useCoverScreen();
+  useEffect(() => Keyboard.dismiss(), []);
+  useBackButton(onClose);
+
+  return (
+    <Portal>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animationConfigs={SLIDE}
+        backdropComponent={Scrim}
+        backgroundComponent={Ground}
+        handleComponent={Grip}
+        enablePanDownToClose
+        keyboardBlurBehavior="restore"
+        topInset={insets.top}
+        onClose={onClose}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            onAccessibilityEscape={onClose}
+            style={[styles.content, { paddingBottom: insets.bottom + sizes.gap }]}
+          >
+            {title ? <Heading title={title} text={text} /> : null}
+            <InSheetContext value>{children}</InSheetContext>
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Portal>
+  );
+};
+
+const styles = StyleSheet.create({
+  scrim: { backgroundColor: colours.ink },
+  ground: {
+    backgroundColor: colours.white,
+    borderTopLeftRadius: sizes.radius,
+    borderTopRightRadius: sizes.radius,
+  },
+  grip: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    margin: 10,
+    borderRadius: 2,
+    backgroundColor: colours.handle,
+  },
+  content: { gap: 12, paddingHorizontal: sizes.edge, paddingTop: 4 },
+});
