@@ -1,0 +1,17 @@
+import { Screen, ScreenStack } from './ScreenStack.tsx';
+import { calendarEditors } from './stacks/calendar.tsx';
+import { familyEditors } from './stacks/family.tsx';
+import { medicationEditors } from './stacks/medications.tsx';
+import { taskEditors } from './stacks/tasks.tsx';
+import { TabNavigator } from './TabNavigator.tsx';
+
+/** A family's screens: the tabs, and the editors that cover them. */
+export const MainNavigator = () => (
+  <ScreenStack>
+    <Screen name="Tabs" component={TabNavigator} />
+    {calendarEditors}
+    {medicationEditors}
+    {taskEditors}
+    {familyEditors}
+  </ScreenStack>
+);

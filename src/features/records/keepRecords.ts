@@ -1,0 +1,83 @@
+import { DAY, latestDoses, monthOf, RECENT_DOSE_DAYS, toIso } from '@twinporch/domain';
+import type { Changes, PlainMonth } from '@twinporch/domain';
+
+import type { Thunk } from '../store/store.ts';
+import { familyCache, type FamilyCache } from './cache.ts';
+import { overviewAfter, type ShelvedKind } from './records.ts';
+import { cacheOpened, changesArrived, shelvesOpened } from './recordsSlice.ts';
+
+/** `isOnScreen` turns false if the user signs out or switches family while the disk is busy. */
+type CacheWork = (cache: FamilyCache, isOnScreen: () => boolean) => Promise<void>;
+
+const withCache =
+  (work: CacheWork): Thunk =>
+  async (_, getState, { cacheLock, storage }) => {
+    const { familyId, token } = getState().session;
+    if (!familyId) return;
+    const isOnScreen = (): boolean =>
+      getState().session.familyId === familyId && getState().session.token === token;
+    await cacheLock.runExclusive(() => work(familyCache(storage.cache, familyId), isOnScreen));
+  };
+
+/** Fills the store with the recent and coming records of the family on screen. */
+export const openCachedRecords =
+  (): Thunk =>
+  (dispatch, _, { clock }) =>
+    dispatch(
+      withCache(async (cache, isOnScreen) => {
+        const from = monthOf(toIso(clock.now() - RECENT_DOSE_DAYS * DAY));
+        const [overview, events, tasks, medications, doses, lastDoses] = await Promise.all([
+          cache.readOverview(),
+          cache.readShelves('events', from),
+          cache.readShelves('tasks', from),
+          cache.readShelves('medications', from),
+          cache.readShelves('doses', from),
+          cache.readLastDoses(),
+        ]);
+        if (!overview || !isOnScreen()) return;
+        dispatch(
+          cacheOpened({
+            overview,
+            from,
+            events,
+            tasks,
+            medications,
+            doses: [...lastDoses, ...doses],
+          }),
+        );
+      }),
+    );
+
+/** Brings the records that mattered in or after a month from the disk into the store. */
+export const openShelves =
+  (kind: ShelvedKind, from: PlainMonth): Thunk =>
+  (dispatch, getState) =>
+    dispatch(
+      withCache(async (cache, isOnScreen) => {
+        const openFrom = getState().records.openFrom[kind];
+        if (from >= openFrom) return;
+        const records = { [kind]: await cache.readShelves(kind, from, openFrom) };
+        if (isOnScreen()) dispatch(shelvesOpened({ kind, from, records }));
+      }),
+    );
+
+/** Takes the changes after revision `since` into the store and the cache. */
+export const keepChanges =
+  (changes: Changes, since: number): Thunk =>
+  (dispatch, getState, { clock }) =>
+    dispatch(
+      withCache(async (cache, isOnScreen) => {
+        if (!isOnScreen()) return;
+        const overview = overviewAfter(getState().records.overview, changes, clock.now());
+        dispatch(changesArrived({ changes, overview }));
+        const lastDoses =
+          changes.doses.length > 0
+            ? latestDoses(Object.values(getState().records.doses))
+            : undefined;
+
+        if (changes.reset) await cache.clear();
+        // After a failed write the disk stays whole at its older revision, until the next launch.
+        else if ((await cache.readOverview())?.revision !== since) return;
+        await cache.write({ ...changes, overview, lastDoses });
+      }),
+    );

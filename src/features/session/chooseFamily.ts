@@ -1,0 +1,50 @@
+import { fetchAccount } from '../api/auth.ts';
+import { dropFamiliesExcept } from '../records/cache.ts';
+import { openCachedRecords } from '../records/keepRecords.ts';
+import type { Thunk } from '../store/store.ts';
+import { saveSession } from './savedSession.ts';
+import { accountRefreshed, familyChosen } from './sessionSlice.ts';
+
+/** Also drops the cache of any family that the user is no longer in. */
+const rememberSession =
+  (): Thunk =>
+  (_, getState, { cacheLock, storage }) =>
+    cacheLock.runExclusive(async () => {
+      const { account, familyId } = getState().session;
+      if (!account) return;
+      await dropFamiliesExcept(
+        storage.cache,
+        account.families.map(family => family.id),
+      );
+      await saveSession(storage.cache, { account, familyId });
+    });
+
+export const chooseFamily =
+  (familyId: string | null): Thunk =>
+  async (dispatch, getState) => {
+    if (familyId !== getState().session.familyId) {
+      dispatch(familyChosen(familyId));
+      await dispatch(openCachedRecords());
+    }
+    await dispatch(rememberSession());
+  };
+
+/** Learns which families the user is in. Then shows the wanted one, the current one or the first. */
+export const refreshAccount =
+  (wantedFamilyId?: string): Thunk =>
+  async (dispatch, getState, { network }) => {
+    const { token } = getState().session;
+    const account = await fetchAccount(network.http);
+    if (token !== getState().session.token) return;
+
+    dispatch(accountRefreshed(account));
+    const familyId = wantedFamilyId ?? getState().session.familyId;
+    const family = account.families.find(({ id }) => id === familyId) ?? account.families[0];
+    await dispatch(chooseFamily(family?.id ?? null));
+  };
+
+/** Opens a family that the user has just founded or joined. */
+export const enterFamily =
+  (familyId: string): Thunk =>
+  (dispatch, _, { syncLock }) =>
+    syncLock.runExclusive(() => dispatch(refreshAccount(familyId)));

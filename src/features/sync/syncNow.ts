@@ -1,0 +1,57 @@
+import { isAxiosError } from 'axios';
+
+import { refusalIn } from '../api/failure.ts';
+import { fetchChanges } from '../api/families.ts';
+import { removeEntry, selectFamilyQueue } from '../queue/entries.ts';
+import { sendQueue } from '../queue/sendQueue.ts';
+import { keepChanges } from '../records/keepRecords.ts';
+import { refreshAccount } from '../session/chooseFamily.ts';
+import type { Thunk } from '../store/store.ts';
+import { serverMissed, serverReached } from './connectionSlice.ts';
+
+const catchUp =
+  (): Thunk =>
+  async (dispatch, getState, { cacheLock, network }) => {
+    // The cache may still be opening, and its revision saves loading everything.
+    await cacheLock.waitForUnlock();
+    const before = getState();
+    const { familyId, token } = before.session;
+    if (!familyId) return;
+
+    const since = before.records.overview?.revision ?? 0;
+    const changes = await fetchChanges(network.http, familyId, since);
+    const { session } = getState();
+    if (session.familyId !== familyId || session.token !== token) return;
+
+    await dispatch(keepChanges(changes, since));
+    for (const entry of selectFamilyQueue(before)) {
+      if (entry.progress === 'delivered') await dispatch(removeEntry(entry));
+    }
+  };
+
+const catchUpOrLeave = (): Thunk => dispatch =>
+  dispatch(catchUp()).catch((error: unknown) => {
+    if (refusalIn(error)?.code !== 'not_a_member') throw error;
+    return dispatch(refreshAccount());
+  });
+
+/**
+ * Sends the queue and fetches what changed. First load, live updates and reconnects all come this
+ * way. It never rejects: a failure puts the app offline, and `useSync` tries again.
+ */
+export const syncNow =
+  ({ withAccount = false } = {}): Thunk =>
+  (dispatch, getState, { syncLock }) =>
+    syncLock.runExclusive(async () => {
+      const { session, connection } = getState();
+      if (!session.token) return;
+      try {
+        if (withAccount || connection.failuresInARow > 0) await dispatch(refreshAccount());
+        // An entry that cannot be sent must not keep the other home's doses from this phone.
+        await dispatch(sendQueue()).finally(() => dispatch(catchUpOrLeave()));
+        dispatch(serverReached());
+      } catch (error) {
+        if (!isAxiosError(error)) console.error(error);
+        if (getState().session.token === session.token) dispatch(serverMissed());
+      }
+    });

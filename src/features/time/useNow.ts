@@ -1,0 +1,26 @@
+import { dateAt, MINUTE, type Instant, type PlainDate } from '@twinporch/domain';
+import { useSyncExternalStore } from 'react';
+
+import { useServices } from '../../shared/device/ServicesContext.ts';
+import { selectZone } from '../records/selectors.ts';
+import { useSelect } from '../store/hooks.ts';
+
+/** A value that depends on the time. The component is drawn again when it changes. */
+export const useClockValue = <Value extends string | number | boolean>(
+  valueAt: (now: Instant) => Value,
+): Value => {
+  const { clock } = useServices();
+  return useSyncExternalStore(clock.onTick, () => valueAt(clock.now()));
+};
+
+/** The exact time of this render. The component is drawn again every minute. */
+export const useNow = (): Instant => {
+  useClockValue(now => Math.floor(now / MINUTE));
+  return useServices().clock.now();
+};
+
+/** Today in the family's zone. */
+export const useToday = (): PlainDate => {
+  const zone = useSelect(selectZone);
+  return useClockValue(now => dateAt(now, zone));
+};
