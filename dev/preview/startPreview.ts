@@ -1,0 +1,71 @@
+import { fileURLToPath } from 'node:url';
+
+import { transformAsync } from '@babel/core';
+import { createServer, type Plugin, type ViteDevServer } from 'vite';
+
+import type { Inbox } from '../server/inbox.ts';
+
+const here = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
+
+// The libraries ship their own browser versions as .web.js files.
+const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
+const USES_WORKLETS = /react-native-(reanimated|worklets|gesture-handler)/;
+
+const worklets = (): Plugin => ({
+  name: 'worklets',
+  enforce: 'pre',
+  transform: async (code, id) => {
+    const isSource = /\.[jt]sx?$/.test(id);
+    if (!isSource || !USES_WORKLETS.test(id + code)) return null;
+    const result = await transformAsync(code, {
+      filename: id,
+      configFile: false,
+      retainLines: true,
+      parserOpts: { plugins: id.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
+      plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+    });
+    return result?.code;
+  },
+});
+
+const serveInbox = (inbox: Inbox): Plugin => ({
+  name: 'inbox',
+  configureServer: ({ middlewares }) => {
+    middlewares.use('/inbox.json', (_, response) => response.end(JSON.stringify(inbox.emails)));
+  },
+});
+
+type PreviewOptions = { port: number; serverUrl: string; inbox: Inbox };
+
+/** Serves the app to a browser through react-native-web, with the API under /api. */
+export const startPreview = async ({
+  port,
+  serverUrl,
+  inbox,
+}: PreviewOptions): Promise<ViteDevServer> => {
+  const vite = await createServer({
+    configFile: false,
+    root: here('.'),
+    cacheDir: here('../../node_modules/.vite'),
+    publicDir: here('../../assets'),
+    logLevel: 'warn',
+    plugins: [worklets(), serveInbox(inbox)],
+    define: { __DEV__: 'true', global: 'globalThis' },
+    resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
+    optimizeDeps: {
+      rolldownOptions: {
+        plugins: [worklets()],
+        resolve: { extensions: EXTENSIONS },
+        moduleTypes: { '.js': 'jsx' },
+      },
+    },
+    server: {
+      port,
+      strictPort: true,
+      proxy: {
+        '/api/': { target: serverUrl, ws: true, rewrite: path => path.slice('/api'.length) },
+      },
+    },
+  });
+  return vite.listen();
+};

@@ -1,0 +1,77 @@
+import type { FastifyInstance } from 'fastify';
+import type { BrowserContextOptions } from 'playwright-core';
+
+import { systemClock, type Clock } from '../../server/src/clock.ts';
+import { openInbox, type Inbox } from '../server/inbox.ts';
+import { latestCode } from '../server/latestCode.ts';
+import { startLocalServer } from '../server/localServer.ts';
+import { createThrowawayDatabase, dropDatabase } from '../server/postgres.ts';
+import { launchChromium, phoneIn, type BrowserPhone } from './browser.ts';
+import { startPreview } from './startPreview.ts';
+
+/** The first load waits for Vite to bundle the libraries. */
+const FIRST_LOAD_MS = 180_000;
+
+export type ThrowawayPreview = {
+  server: FastifyInstance;
+  inbox: Inbox;
+  /** The errors and warnings that the phones printed. */
+  complaints: string[];
+  /** Opens a phone and signs in with the emailed code. */
+  signIn: (email: string, options?: BrowserContextOptions) => Promise<BrowserPhone>;
+  openPhone: (options?: BrowserContextOptions) => Promise<BrowserPhone>;
+  close: () => Promise<void>;
+};
+
+/** The server on an empty database, the preview and Chromium, for a test or for screenshots. */
+export const startThrowawayPreview = async (
+  clock: Clock = systemClock,
+): Promise<ThrowawayPreview> => {
+  const browser = await launchChromium();
+  const databaseUrl = await createThrowawayDatabase();
+  const inbox = await openInbox();
+  const server = await startLocalServer(
+    { DATABASE_URL: databaseUrl, SMTP_URL: inbox.url },
+    { clock },
+  );
+  const vite = await startPreview({ port: 0, serverUrl: server.listeningOrigin, inbox });
+  const complaints: string[] = [];
+
+  const openPhone: ThrowawayPreview['openPhone'] = async options => {
+    const page = await browser.newPage({
+      viewport: { width: 390, height: 844 },
+      locale: 'en-US',
+      permissions: ['clipboard-read', 'clipboard-write'],
+      ...options,
+    });
+    page.on('pageerror', error => complaints.push(error.message));
+    page.on('console', message => {
+      if (['error', 'warning'].includes(message.type())) complaints.push(message.text());
+    });
+    await page.clock.setSystemTime(clock.now());
+    await page.goto(`${vite.resolvedUrls?.local[0]}phone.html`, { timeout: FIRST_LOAD_MS });
+    return phoneIn(page);
+  };
+
+  return {
+    server,
+    inbox,
+    complaints,
+    openPhone,
+    signIn: async (email, options) => {
+      const phone = await openPhone(options);
+      await phone.type('Email', email);
+      await phone.press('Send code');
+      await phone.read('Check your email');
+      await phone.type('6-digit code', latestCode(inbox.emails, email));
+      return phone;
+    },
+    close: async () => {
+      await browser.close();
+      await vite.close();
+      await server.close();
+      await inbox.close();
+      await dropDatabase(databaseUrl);
+    },
+  };
+};

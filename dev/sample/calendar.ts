@@ -1,0 +1,3 @@
+import type { SampleFamily } from './people.ts';
+
+export const addCalendar: (family: SampleFamily) => Promise<void> = async () => {};
