@@ -7,6 +7,7 @@ const world = setUpWorld();
 const openChildren = async member => {
   const phone = await openPhone(world, member);
   await phone.openTab('Family');
+  await phone.press(/^Children/);
   return phone;
 };
 

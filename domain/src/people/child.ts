@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { dateField, MAX_NAME_LENGTH, notesField, requiredText, typedText } from '../fields.ts';
+import type { PlainDate } from '../time/dates.ts';
 
 const MAX_ALLERGIES_LENGTH = 500;
 
@@ -14,3 +15,10 @@ export const childSchema = z.object({
 export type ChildFields = z.output<typeof childSchema>;
 
 export type Child = ChildFields & { id: string; familyId: string };
+
+/** In whole years. A child born on 29 February turns a year older on 1 March. */
+export const ageOn = (birthDate: PlainDate, today: PlainDate): number => {
+  const years = Number(today.slice(0, 4)) - Number(birthDate.slice(0, 4));
+  const hadBirthday = today.slice(5) >= birthDate.slice(5);
+  return Math.max(0, hadBirthday ? years : years - 1);
+};

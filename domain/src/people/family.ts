@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_NAME_LENGTH, requiredText } from '../fields.ts';
-import { toInstant, type Instant, type IsoInstant } from '../time/instants.ts';
+import { DAY, toInstant, type Instant, type IsoInstant } from '../time/instants.ts';
 import { isKnownZone } from '../time/zones.ts';
 import { displayNameField } from './member.ts';
 
@@ -34,3 +34,7 @@ export const entitlementAt = (
   family.entitlement === 'trial' && now >= toInstant(family.trialEndsAt)
     ? 'expired'
     : family.entitlement;
+
+/** A day that has begun counts, so the last hours of a trial are "1 day left". */
+export const trialDaysLeft = (family: Pick<Family, 'trialEndsAt'>, now: Instant): number =>
+  Math.min(TRIAL_DAYS, Math.max(0, Math.ceil((toInstant(family.trialEndsAt) - now) / DAY)));
