@@ -28,3 +28,12 @@ export type FamilyEvent = {
   updatedBy: string;
   updatedAt: IsoInstant;
 };
+
+/** The fields that say when an event happens. */
+export type Timing = Pick<
+  FamilyEvent,
+  'start' | 'end' | 'allDay' | 'rrule' | 'until' | 'exceptions'
+>;
+
+/** What people choose of an event. The server adds the rest. */
+export type EventFields = Omit<FamilyEvent, 'id' | 'familyId' | 'updatedBy' | 'updatedAt'>;
