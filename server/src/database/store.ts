@@ -24,6 +24,8 @@ export type WriteRequest = Target & {
   by?: keyof typeof ROLES;
   /** For the few writes that safety keeps open without a subscription. */
   evenAfterTrial?: boolean;
+  /** For a write that waited on a phone: it is let in if the trial was still running then. */
+  madeAt?: Instant;
 };
 
 type Work<Context, Result> = (context: Context) => Promise<Result>;
@@ -63,7 +65,7 @@ const lockFamily = async (db: Transaction<Tables>, target: Target): Promise<Lock
 
 const checkAllowed = (request: WriteRequest, family: LockedFamily, now: Instant): void => {
   if (!ROLES[request.by ?? 'parents'].includes(family.role)) throw forbidden();
-  if (!request.evenAfterTrial && entitlementAt(family, now) === 'expired') {
+  if (!request.evenAfterTrial && entitlementAt(family, request.madeAt ?? now) === 'expired') {
     const message = 'This family needs a subscription to make changes. Doses can still be logged.';
     throw new Refusal(402, 'subscription_needed', message);
   }

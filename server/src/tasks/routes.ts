@@ -1,3 +1,52 @@
-import type { Routes } from '../http/routes.ts';
+import {
+  believedChangeTime,
+  idField,
+  statusChangeSchema,
+  taskSchema,
+  toInstant,
+  toIso,
+} from '@twinporch/domain';
 
-export const taskRoutes: Routes = async () => {};
+import { idParams, type Routes } from '../http/routes.ts';
+import { addTask, changeTaskStatus, deleteTask, editTask } from './queries.ts';
+
+export const taskRoutes: Routes = async server => {
+  const { store, services } = server;
+
+  server.post(
+    '/tasks',
+    { schema: { body: taskSchema.extend({ familyId: idField }) } },
+    async ({ userId, body: { familyId, ...fields } }, reply) => {
+      const task = await store.write({ userId, familyId }, writer => addTask(writer, fields));
+      return reply.code(201).send(task);
+    },
+  );
+
+  server.put(
+    '/tasks/:id',
+    { schema: { params: idParams, body: taskSchema } },
+    ({ userId, params: { id }, body }) =>
+      store.write({ userId, table: 'tasks', id }, writer => editTask(writer, id, body)),
+  );
+
+  server.delete(
+    '/tasks/:id',
+    { schema: { params: idParams } },
+    async ({ userId, params: { id } }, reply) => {
+      await store.write({ userId, table: 'tasks', id }, writer => deleteTask(writer, id));
+      return reply.code(204).send();
+    },
+  );
+
+  server.put(
+    '/tasks/:id/status',
+    { schema: { params: idParams, body: statusChangeSchema } },
+    ({ userId, params: { id }, body }) => {
+      const now = services.clock.now();
+      const madeAt = body.changedAt ? believedChangeTime(toInstant(body.changedAt), now) : now;
+      return store.write({ userId, table: 'tasks', id, by: 'members', madeAt }, writer =>
+        changeTaskStatus(writer, id, { ...body, changedAt: toIso(madeAt) }),
+      );
+    },
+  );
+};

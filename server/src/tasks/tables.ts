@@ -6,4 +6,5 @@ type Secret = 'title' | 'notes';
 
 export type TaskTables = {
   tasks: Omit<Task, Secret> & { revision: number; sealed: Sealed<Pick<Task, Secret>> };
+  taskStatusChanges: { taskId: string; clientId: string };
 };
