@@ -1,5 +1,31 @@
+import { z } from 'zod';
+
+import { idField, instantField, typedText } from '../fields.ts';
 import type { IsoInstant } from '../time/instants.ts';
-import type { DoseUnit } from './medication.ts';
+import { amountField } from './amount.ts';
+import { unitField, type DoseUnit } from './medication.ts';
+
+const MAX_DOSE_NOTE_LENGTH = 500;
+const MAX_CONFIRMED_DOSES = 1000;
+
+const clientIdField = z.string().regex(/^[!-~]{1,100}$/, 'This is not a valid id');
+
+/** What a person enters in the Log dose sheet, besides the time. */
+export const doseEntrySchema = z.object({
+  amount: amountField,
+  note: typedText(MAX_DOSE_NOTE_LENGTH).default(''),
+});
+
+export const newDoseSchema = doseEntrySchema.extend({
+  clientId: clientIdField,
+  medicationId: idField,
+  givenAt: instantField,
+  unit: unitField.optional(),
+  confirmedDoseIds: z.array(clientIdField).max(MAX_CONFIRMED_DOSES).default([]),
+  queued: z.boolean().default(false),
+});
+
+export type NewDose = z.output<typeof newDoseSchema>;
 
 /** The medication's name and unit, and the giver's name and household, are as they were then. */
 export type Dose = {
@@ -17,20 +43,23 @@ export type Dose = {
   giverName: string;
   household: string;
   createdAt: IsoInstant;
-  /** The doses that the giver was warned about and confirmed. */
+  /** The doses that the giver was warned about and confirmed, by id or by `clientId`. */
   confirmedDoseIds: string[];
+  /** The doses that still count and that this one clashed with while neither giver was warned. */
+  doubleDoseIds: string[];
   /** Who marked the dose "Entered in error", and when. Such a dose no longer counts. */
   errorBy: string | null;
   errorAt: IsoInstant | null;
 };
 
+export const doseCounts = (dose: Dose): boolean => !dose.errorAt;
+
 /** Each medication's most recent dose that counts. */
 export const latestDoses = (doses: readonly Dose[]): Dose[] => {
   const latest = new Map<string, Dose>();
-  for (const dose of doses) {
+  for (const dose of doses.filter(doseCounts)) {
     const known = latest.get(dose.medicationId);
-    if (!dose.errorAt && (!known || dose.givenAt > known.givenAt))
-      latest.set(dose.medicationId, dose);
+    if (!known || dose.givenAt > known.givenAt) latest.set(dose.medicationId, dose);
   }
   return [...latest.values()];
 };

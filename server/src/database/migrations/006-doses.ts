@@ -29,6 +29,7 @@ create table doses (
   given_by uuid not null,
   created_at timestamptz not null,
   confirmed_dose_ids text[] not null,
+  double_dose_ids uuid[] not null,
   error_by uuid,
   error_at timestamptz,
   revision bigint not null,
