@@ -1,3 +1,4 @@
+import { runMigrations } from 'graphile-worker';
 import { Migrator, sql, type Migration } from 'kysely';
 
 import { connect, type Database } from './connect.ts';
@@ -18,11 +19,18 @@ const checkReachable = async (database: Database): Promise<void> => {
   });
 };
 
-/** Safe to run from several processes at once: the migrator holds a lock. */
+const migrateJobQueue = (database: Database, url: string): Promise<void> =>
+  database.transaction().execute(async db => {
+    await sql`select pg_advisory_xact_lock(hashtext('twinporch job queue'))`.execute(db);
+    await runMigrations({ connectionString: url });
+  });
+
+/** Safe to run from several processes at once: each step holds a lock. */
 export const migrate = async (url: string): Promise<void> => {
   const database = connect(url, console.error);
   try {
     await checkReachable(database);
+    await migrateJobQueue(database, url);
     const migrator = new Migrator({ db: database.withoutPlugins(), provider: { getMigrations } });
     const { error } = await migrator.migrateToLatest();
     if (error) throw error;

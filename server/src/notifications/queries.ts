@@ -1,7 +1,8 @@
 import type { NotificationPrefs } from '@twinporch/domain';
 
 import { changedAfter, type Cursor } from '../changes/cursor.ts';
-import type { Reader } from '../database/store.ts';
+import type { Reader, Writer } from '../database/store.ts';
+import { broadcast } from '../live/broadcast.ts';
 
 export const prefsSince = async (
   { db, userId }: Reader,
@@ -14,4 +15,20 @@ export const prefsSince = async (
     .where('userId', '=', userId)
     .executeTakeFirst();
   return row?.prefs ?? null;
+};
+
+export const savePrefs = async (
+  { db, familyId, userId, revision }: Writer,
+  prefs: NotificationPrefs,
+): Promise<NotificationPrefs> => {
+  await db
+    .insertInto('notificationPrefs')
+    .values({ familyId, userId, prefs, revision })
+    .onConflict(conflict =>
+      conflict.columns(['familyId', 'userId']).doUpdateSet({ prefs, revision }),
+    )
+    .execute();
+  // Only the user's own phones need to know.
+  await broadcast(db, { userIds: [userId], message: { type: 'family.changed', familyId } });
+  return prefs;
 };

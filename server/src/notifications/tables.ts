@@ -1,4 +1,4 @@
-import type { NotificationPrefs } from '@twinporch/domain';
+import type { DeviceFields, IsoInstant, NotificationPrefs } from '@twinporch/domain';
 
 export type NotificationTables = {
   notificationPrefs: {
@@ -7,4 +7,5 @@ export type NotificationTables = {
     prefs: NotificationPrefs;
     revision: number;
   };
+  devices: DeviceFields & { sessionId: string; userId: string; lastSeen: IsoInstant };
 };

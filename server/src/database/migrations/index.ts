@@ -6,6 +6,7 @@ import { events } from './005-events.ts';
 import { doses } from './006-doses.ts';
 import { tasks } from './007-tasks.ts';
 import { notifications } from './008-notifications.ts';
+import { reminders } from './009-reminders.ts';
 
 /** Run in the order of their names. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -17,4 +18,5 @@ export const MIGRATIONS: Record<string, string> = {
   '006-doses': doses,
   '007-tasks': tasks,
   '008-notifications': notifications,
+  '009-reminders': reminders,
 };
