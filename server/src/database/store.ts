@@ -63,12 +63,19 @@ const lockFamily = async (db: Transaction<Tables>, target: Target): Promise<Lock
   return rows[0];
 };
 
-const checkAllowed = (request: WriteRequest, family: LockedFamily, now: Instant): void => {
-  if (!ROLES[request.by ?? 'parents'].includes(family.role)) throw forbidden();
-  if (!request.evenAfterTrial && entitlementAt(family, request.madeAt ?? now) === 'expired') {
+export const checkEntitled = (
+  family: Pick<Family, 'entitlement' | 'trialEndsAt'>,
+  now: Instant,
+): void => {
+  if (entitlementAt(family, now) === 'expired') {
     const message = 'This family needs a subscription to make changes. Doses can still be logged.';
     throw new Refusal(402, 'subscription_needed', message);
   }
+};
+
+const checkAllowed = (request: WriteRequest, family: LockedFamily, now: Instant): void => {
+  if (!ROLES[request.by ?? 'parents'].includes(family.role)) throw forbidden();
+  if (!request.evenAfterTrial) checkEntitled(family, request.madeAt ?? now);
 };
 
 export const createStore = (database: Database, vault: Vault, clock: Clock): Store => ({
@@ -92,5 +99,8 @@ export const createStore = (database: Database, vault: Vault, clock: Clock): Sto
     }),
 
   withoutPolicies: (userId, work) =>
-    database.transaction().execute(db => work({ db, vault, userId, now: clock.now() })),
+    database.transaction().execute(async db => {
+      await sql`select set_config('app.user_id', ${userId}, true)`.execute(db);
+      return work({ db, vault, userId, now: clock.now() });
+    }),
 });
