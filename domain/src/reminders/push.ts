@@ -8,7 +8,7 @@ const inFamily = z.object({ familyId: z.string() });
 
 const pushTargetSchema = z.discriminatedUnion('opens', [
   inFamily.extend({ opens: z.literal('event'), eventId: z.string(), date: z.string() }),
-  inFamily.extend({ opens: z.literal('tasks') }),
+  inFamily.extend({ opens: z.literal('task'), taskId: z.string() }),
   inFamily.extend({ opens: z.literal('medications'), childId: z.string() }),
   inFamily.extend({ opens: z.literal('doseHistory'), childId: z.string() }),
 ]);

@@ -1,5 +1,5 @@
 import type { ChangeType, LiveMessage } from '@twinporch/domain';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import type { Database } from '../database/connect.ts';
 import type { Writer } from '../database/store.ts';
@@ -19,13 +19,21 @@ export const broadcast = async (database: Database, news: Broadcast): Promise<vo
   await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(news)})`.execute(database);
 };
 
+type WideAudience = Audience & { everyone?: boolean };
+
+/** `announce` as an expression, for a statement that is sent anyway. */
+export const announcement = (
+  familyId: string,
+  type: ChangeType,
+  { everyone = false, childIds = [], userIds = [] }: WideAudience = {},
+): RawBuilder<void> =>
+  sql`app.announce(${familyId}, ${type}, ${everyone}, ${childIds}, ${userIds})`;
+
 /** Once the write commits, prompts the phones of the audience to ask for changes. */
 export const announce = async (
   { db, familyId }: Pick<Writer, 'db' | 'familyId'>,
   type: ChangeType,
-  { everyone = false, childIds = [], userIds = [] }: Audience & { everyone?: boolean } = {},
+  audience?: WideAudience,
 ): Promise<void> => {
-  await sql`select app.announce(${familyId}, ${type}, ${everyone}, ${childIds}, ${userIds})`.execute(
-    db,
-  );
+  await sql`select ${announcement(familyId, type, audience)}`.execute(db);
 };
