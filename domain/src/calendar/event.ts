@@ -37,3 +37,18 @@ export type Timing = Pick<
 
 /** What people choose of an event. The server adds the rest. */
 export type EventFields = Omit<FamilyEvent, 'id' | 'familyId' | 'updatedBy' | 'updatedAt'>;
+
+/** An event as it is about to be saved. A new one has no id yet. */
+export type Draft = EventFields & { id: string | null };
+
+/** What one request does to the calendar, all or nothing. */
+export type CalendarChange = {
+  /** Events that are new or may have moved, and so can overlap another. */
+  placed: Draft[];
+  /** What remains of events that only lose time or children. */
+  remains: Draft[];
+  /** The stored events that these take the place of. One whose id no draft keeps is deleted. */
+  replaced: FamilyEvent[];
+};
+
+export const custodyTitle = (parentName: string): string => `With ${parentName}`;

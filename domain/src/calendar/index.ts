@@ -1,5 +1,10 @@
+export * from './edits.ts';
 export * from './event.ts';
-export { occurrenceOn, occurrencesIn, type Occurrence } from './occurrences.ts';
+export * from './eventSchema.ts';
+export { occurrenceOn, occurrencesIn, onlyOccurrence, type Occurrence } from './occurrences.ts';
+export * from './overlap.ts';
 export * from './repeat.ts';
+export * from './schedule.ts';
 export * from './timeline.ts';
+export { everOccurs, lifespanOf } from './timing.ts';
 export * from './transfers.ts';

@@ -11,7 +11,7 @@ export type Occurrence<Event = FamilyEvent> = Span & { event: Event; date: Plain
 export const spansOverlap = (first: Span, second: Span): boolean =>
   first.start < second.end && second.start < first.end;
 
-const storedSpan = ({ start, end }: Timing): Span => ({
+export const storedSpan = ({ start, end }: Timing): Span => ({
   start: toInstant(start),
   end: toInstant(end),
 });

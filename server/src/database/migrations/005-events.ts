@@ -16,11 +16,18 @@ create table events (
   updated_at timestamptz not null,
   revision bigint not null,
   sealed bytea not null,
+  -- No occurrence ends later. Two days cover the last one's time of day, in any zone.
+  over_by timestamptz not null generated always as (case
+    when rrule is null then ends_at
+    when until is null then 'infinity'
+    else (until + 2 + (ends_at - starts_at)) at time zone 'UTC'
+  end) stored,
   unique (family_id, id),
   foreign key (family_id, custody_parent_id) references profiles (family_id, user_id)
     on delete cascade
 );
 create index on events (family_id, revision);
+create index on events (family_id, over_by, starts_at, type);
 
 -- A table of its own, because a policy can hide a row but not an element of an array.
 create table event_children (
