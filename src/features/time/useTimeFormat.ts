@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { useServices } from '../../shared/device/ServicesContext.ts';
+import { useLocale } from '../../shared/device/useLocale.ts';
 import { selectZone } from '../records/selectors.ts';
 import { useSelect } from '../store/hooks.ts';
 import { createTimeFormat, type TimeFormat } from './timeFormat.ts';
@@ -9,7 +9,7 @@ import { useToday } from './useNow.ts';
 export const useTimeFormat = (): TimeFormat => {
   const zone = useSelect(selectZone);
   const today = useToday();
-  const { uses24HourClock } = useServices().locale();
+  const { uses24HourClock } = useLocale();
   return useMemo(
     () => createTimeFormat(zone, today, uses24HourClock),
     [zone, today, uses24HourClock],

@@ -1,13 +1,12 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import { Portal } from '@gorhom/portal';
 import { createContext, useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colours, MOTION_MS, sizes } from '../theme.ts';
 import { Heading } from './Heading.tsx';
-import { useCoverScreen } from './SheetHost.tsx';
+import { SheetLayer } from './SheetHost.tsx';
 import { useBackButton } from './useBackButton.ts';
 
 export const InSheetContext = createContext(false);
@@ -27,20 +26,26 @@ const Ground = ({ style }: BottomSheetBackgroundProps) => <View style={[style, s
 
 const Grip = () => <View style={styles.grip} />;
 
-type SheetProps = { title?: string; text?: string; onClose: () => void; children: ReactNode };
+type SheetProps = {
+  title?: string;
+  text?: string;
+  /** For content with a vertical drag of its own, such as a wheel. */
+  dragsByGripOnly?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+};
 
 /**
  * Open for as long as it is rendered. Its children are drawn by `SheetHost`, a render later, so a
  * text field's state has to live in a child or fast typing drops letters.
  */
-export const Sheet = ({ title, text, onClose, children }: SheetProps) => {
+export const Sheet = ({ title, text, dragsByGripOnly, onClose, children }: SheetProps) => {
   const insets = useSafeAreaInsets();
-  useCoverScreen();
   useEffect(() => Keyboard.dismiss(), []);
   useBackButton(onClose);
 
   return (
-    <Portal>
+    <SheetLayer>
       <BottomSheet
         accessible={false}
         accessibilityRole={null}
@@ -49,6 +54,7 @@ export const Sheet = ({ title, text, onClose, children }: SheetProps) => {
         backdropComponent={Scrim}
         backgroundComponent={Ground}
         handleComponent={Grip}
+        enableContentPanningGesture={!dragsByGripOnly}
         enablePanDownToClose
         keyboardBlurBehavior="restore"
         topInset={insets.top}
@@ -64,7 +70,7 @@ export const Sheet = ({ title, text, onClose, children }: SheetProps) => {
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
-    </Portal>
+    </SheetLayer>
   );
 };
 

@@ -1,31 +1,60 @@
-import { PortalProvider } from '@gorhom/portal';
-import { createContext, useContext, useEffect, useReducer, type ReactNode } from 'react';
+import { Portal, PortalProvider } from '@gorhom/portal';
+import { createContext, useContext, useEffect, useId, useState } from 'react';
+import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const CountSheetContext = createContext<(change: 1 | -1) => void>(() => {});
+const SetOpenSheetsContext = createContext<Dispatch<SetStateAction<string[]>>>(() => {});
+const TopSheetContext = createContext<string | undefined>(undefined);
 
-/** Draws sheets above its children, and meanwhile hides those from screen readers. */
+/** Draws sheets above its children. A screen reader reaches only what is on top. */
 export const SheetHost = ({ children }: { children: ReactNode }) => {
-  const [openSheets, countSheet] = useReducer((count: number, change: number) => count + change, 0);
+  const [openSheets, setOpenSheets] = useState<string[]>([]);
   return (
-    <CountSheetContext value={countSheet}>
-      <PortalProvider>
-        <View collapsable={false} aria-hidden={openSheets > 0} style={styles.screen}>
-          {children}
-        </View>
-      </PortalProvider>
-    </CountSheetContext>
+    <SetOpenSheetsContext value={setOpenSheets}>
+      <TopSheetContext value={openSheets.at(-1)}>
+        <PortalProvider>
+          <View collapsable={false} aria-hidden={openSheets.length > 0} style={styles.screen}>
+            {children}
+          </View>
+        </PortalProvider>
+      </TopSheetContext>
+    </SetOpenSheetsContext>
   );
 };
 
-export const useCoverScreen = (): void => {
-  const countSheet = useContext(CountSheetContext);
+const Layer = ({ id, children }: { id: string; children: ReactNode }) => {
+  const isOnTop = useContext(TopSheetContext) === id;
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={!isOnTop}
+      style={[StyleSheet.absoluteFill, styles.layer]}
+    >
+      {children}
+    </View>
+  );
+};
+
+/** Hands its children to the nearest `SheetHost`, to be drawn above the sheets already open. */
+export const SheetLayer = ({ children }: { children: ReactNode }) => {
+  const id = useId();
+  const setOpenSheets = useContext(SetOpenSheetsContext);
   useEffect(() => {
-    countSheet(1);
-    return () => countSheet(-1);
-  }, [countSheet]);
+    setOpenSheets(open => [...open, id]);
+    return () => setOpenSheets(open => open.filter(other => other !== id));
+  }, [id, setOpenSheets]);
+
+  // Without the key, a sheet that replaces another would inherit its position, closed or not.
+  return (
+    <Portal>
+      <Layer key={id} id={id}>
+        {children}
+      </Layer>
+    </Portal>
+  );
 };
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  layer: { pointerEvents: 'box-none' },
 });
