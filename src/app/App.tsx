@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
+import { restoreLock, watchAbsences } from '../features/lock/guardApp.ts';
 import { authoriseRequests } from '../features/session/authorise.ts';
 import { launch } from '../features/session/signInAndOut.ts';
 import { useSelect, useStoreDispatch } from '../features/store/hooks.ts';
@@ -15,20 +16,30 @@ import { useSync } from '../features/sync/useSync.ts';
 import type { Services } from '../shared/device/services.ts';
 import { ServicesContext, useServices } from '../shared/device/ServicesContext.ts';
 import { Toasts } from '../shared/ui/Toasts.tsx';
+import { LockGate } from './LockGate.tsx';
 import { RootNavigator } from './RootNavigator.tsx';
 
 const Launcher = () => {
   const dispatch = useStoreDispatch();
   const { hideLaunchScreen } = useServices();
-  const restored = useSelect(state => state.session.restored);
+  const restored = useSelect(state => state.session.restored && state.lock.restored);
 
   useEffect(() => dispatch(authoriseRequests()), [dispatch]);
+  useEffect(() => dispatch(watchAbsences()), [dispatch]);
   useEffect(() => {
-    dispatch(launch()).finally(hideLaunchScreen);
+    dispatch(launch())
+      .finally(() => dispatch(restoreLock()))
+      .finally(hideLaunchScreen);
   }, [dispatch, hideLaunchScreen]);
   useSync();
 
-  return restored && <RootNavigator />;
+  if (!restored) return null;
+  return (
+    <LockGate>
+      <RootNavigator />
+      <Toasts />
+    </LockGate>
+  );
 };
 
 export const App = ({ services }: { services: Services }) => {
@@ -41,7 +52,6 @@ export const App = ({ services }: { services: Services }) => {
             <KeyboardProvider>
               <StatusBar barStyle="dark-content" />
               <Launcher />
-              <Toasts />
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

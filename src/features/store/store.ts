@@ -7,12 +7,13 @@ import {
 import { Mutex } from 'async-mutex';
 
 import type { Services } from '../../shared/device/services.ts';
+import { lockSlice } from '../lock/lockSlice.ts';
 import { queueSlice } from '../queue/queueSlice.ts';
 import { recordsSlice } from '../records/recordsSlice.ts';
 import { sessionSlice } from '../session/sessionSlice.ts';
 import { connectionSlice } from '../sync/connectionSlice.ts';
 
-const reducer = combineSlices(connectionSlice, queueSlice, recordsSlice, sessionSlice);
+const reducer = combineSlices(connectionSlice, lockSlice, queueSlice, recordsSlice, sessionSlice);
 
 export type StoreState = ReturnType<typeof reducer>;
 
