@@ -1,3 +1,4 @@
+import { remindUntilStopped } from '../server/src/start.ts';
 import { startPreview } from './preview/startPreview.ts';
 import { addSampleFamily } from './sample/addSampleFamily.ts';
 import { TEST_LOGINS } from './sample/logins.ts';
@@ -5,7 +6,7 @@ import { openInbox } from './server/inbox.ts';
 import { startLocalServer } from './server/localServer.ts';
 import { DEV_DATABASE_URL, ensureDatabase } from './server/postgres.ts';
 
-const { PORT = '3000', PREVIEW_PORT = '5173' } = process.env;
+const { HOST = '127.0.0.1', PORT = '3000', PREVIEW_PORT = '5173' } = process.env;
 const previewUrl = `http://localhost:${PREVIEW_PORT}`;
 
 const stopWith =
@@ -29,12 +30,15 @@ const server = await startLocalServer({
   DATABASE_URL: DEV_DATABASE_URL,
   SMTP_URL: inbox.url,
   PUBLIC_URL: previewUrl,
+  HOST,
   PORT,
 }).catch(stopWith('Cannot start the server', 'DATABASE_URL and PORT say where it runs.'));
 await addSampleFamily(server);
-await startPreview({ port: Number(PREVIEW_PORT), serverUrl: server.listeningOrigin, inbox }).catch(
-  stopWith('Cannot start the preview', 'Set PREVIEW_PORT to a free port.'),
-);
+const preview = await startPreview({
+  port: Number(PREVIEW_PORT),
+  serverUrl: server.listeningOrigin,
+  inbox,
+}).catch(stopWith('Cannot start the preview', 'Set PREVIEW_PORT to a free port.'));
 
 console.log(`
 Twinporch is running. Ctrl-C stops it.
@@ -47,3 +51,6 @@ Test logins (their codes appear here and beside the preview):
 for (const { email, name, role } of Object.values(TEST_LOGINS)) {
   console.log(`  ${email.padEnd(18)} ${name}, ${role}`);
 }
+
+await remindUntilStopped(server);
+await Promise.all([preview.close(), inbox.close()]);

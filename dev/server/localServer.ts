@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 
 import type { Services } from '../../server/src/app.ts';
 import { systemClock } from '../../server/src/clock.ts';
+import { createLivePush } from '../../server/src/live/push.ts';
 import { createSmtpMailer } from '../../server/src/mail/mailer.ts';
 import { readSettings } from '../../server/src/settings.ts';
 import { startServer } from '../../server/src/start.ts';
@@ -26,6 +27,7 @@ export const startLocalServer = (
   const settings = readSettings({ ...LOCAL_SETTINGS, ...environment });
   return startServer(settings, {
     clock: systemClock,
+    createPush: createLivePush,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     receiptChecker: fakeReceiptChecker,
     ...standIns,

@@ -22,6 +22,7 @@ import { logSerializers } from './http/logging.ts';
 import { replyToError, replyToUnknownRoute } from './http/replyToError.ts';
 import { invitePageRoutes } from './invites/page.ts';
 import { inviteRoutes } from './invites/routes.ts';
+import type { PushService } from './live/push.ts';
 import { liveRoutes } from './live/routes.ts';
 import type { Mailer } from './mail/mailer.ts';
 import { medicationRoutes } from './medications/routes.ts';
@@ -33,6 +34,7 @@ import { taskRoutes } from './tasks/routes.ts';
 /** What the entry point hands in. */
 export type Services = {
   clock: Clock;
+  createPush: (database: Database, vault: Vault) => PushService;
   mailer: Mailer;
   receiptChecker: ReceiptChecker;
 };
@@ -43,6 +45,7 @@ declare module 'fastify' {
     services: Services;
     /** Outside row-level security. A route that acts for a member uses `store`. */
     database: Database;
+    push: PushService;
     store: Store;
     vault: Vault;
   }
@@ -81,6 +84,7 @@ export const buildServer = async (
   server.decorate('services', services);
   server.decorate('database', database);
   server.decorate('vault', vault);
+  server.decorate('push', services.createPush(database, vault));
   server.decorate('store', createStore(database, vault, services.clock));
   // Else a connection that is busy when the server closes holds it open while it idles afterwards.
   server.addHook('preClose', async () => {
@@ -92,6 +96,10 @@ export const buildServer = async (
   server.setErrorHandler(replyToError);
   server.setNotFoundHandler(replyToUnknownRoute);
   await server.register(helmet);
+  // Else the phone's HTTP cache keeps a family's records on disk after sign-out.
+  server.addHook('onRequest', async (_, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   await limitRequestRates(server);
 
   await server.register(healthRoutes);

@@ -1,4 +1,5 @@
 import { createCaller, signInDirectly } from '../../dev/server/caller.ts';
+import { deliverReminders } from '../../dev/server/deliverReminders.ts';
 import { openInbox } from '../../dev/server/inbox.ts';
 import { latestCode } from '../../dev/server/latestCode.ts';
 import { startLocalServer } from '../../dev/server/localServer.ts';
@@ -26,6 +27,8 @@ export const setUpWorld = (standIns = {}) => {
     signIn: (name?: string) => signInDirectly(world.server, freshEmail(name)),
     emailsTo: (address: string) => world.inbox.emails.filter(email => email.to === address),
     codeFor: (address: string) => latestCode(world.inbox.emails, address),
+    /** Sends what is due by the clock. Nothing goes out unless a test calls this. */
+    deliverReminders: () => deliverReminders(world.server),
     /** Another server on the same database. The test closes it. */
     startServer: (settings = {}) =>
       startLocalServer(

@@ -6,9 +6,12 @@ import type { Writer } from '../database/store.ts';
 
 export const CHANNEL = 'twinporch';
 
+/** A push names a child, so it passes through PostgreSQL sealed, for one session to open. */
+export type SealedPush = { sessionId: string; sealedPush: string };
+
 /** What server processes tell each other about the sockets of some users. */
 export type Broadcast = { userIds: string[] } & (
-  { message: LiveMessage } | { endedSessionId: string }
+  { message: LiveMessage } | { endedSessionId: string } | SealedPush
 );
 
 /** Who may know of a record besides the parents: these children's caregivers, and these users. */

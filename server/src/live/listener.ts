@@ -23,11 +23,20 @@ export const listenForBroadcasts = async (
     retry = setTimeout(() => listen().then(onResumed, onError), RETRY_MS);
   };
 
+  // During a key rotation a push may be sealed with a key that this process lacks.
+  const hear = ({ payload }: pg.Notification): void => {
+    try {
+      if (payload) onBroadcast(JSON.parse(payload));
+    } catch (error) {
+      onError(error);
+    }
+  };
+
   const listen = async (): Promise<void> => {
     client = new pg.Client({ connectionString: url, keepAlive: true });
     client.on('error', onError);
     client.once('end', listenAgainSoon);
-    client.on('notification', ({ payload }) => payload && onBroadcast(JSON.parse(payload)));
+    client.on('notification', hear);
     await client.connect();
     await client.query(`listen ${CHANNEL}`);
   };

@@ -23,7 +23,7 @@ const tokenIn = (greeting: string): string | null => {
 
 /** A phone greets with its token. That and each later message, its heartbeat, get a pong. */
 export const liveRoutes: Routes = async server => {
-  const switchboard = createSwitchboard();
+  const switchboard = createSwitchboard(server.vault);
   const stopListening = await listenForBroadcasts(server.settings.DATABASE_URL, {
     onBroadcast: switchboard.deliver,
     onResumed: switchboard.hangUpAll,

@@ -1,8 +1,10 @@
 import type { WebSocket } from '@fastify/websocket';
-import { SESSION_ENDED_CLOSE_CODE } from '@twinporch/domain';
+import { SESSION_ENDED_CLOSE_CODE, type LiveMessage } from '@twinporch/domain';
 
 import type { Session } from '../auth/sessions.ts';
+import type { Vault } from '../database/vault.ts';
 import type { Broadcast } from './broadcast.ts';
+import { openPush } from './push.ts';
 
 const SERVICE_RESTART_CLOSE_CODE = 1012;
 
@@ -16,7 +18,19 @@ export type Switchboard = {
   hangUpAll: () => void;
 };
 
-export const createSwitchboard = (): Switchboard => {
+const passOn = (news: Broadcast, { socket, sessionId }: Line, vault: Vault): void => {
+  const say = (message: LiveMessage): void => socket.send(JSON.stringify(message));
+
+  if ('message' in news) say(news.message);
+  if ('sealedPush' in news && news.sessionId === sessionId) {
+    say({ type: 'push', push: openPush(vault, news) });
+  }
+  if ('endedSessionId' in news && news.endedSessionId === sessionId) {
+    socket.close(SESSION_ENDED_CLOSE_CODE);
+  }
+};
+
+export const createSwitchboard = (vault: Vault): Switchboard => {
   const linesByUser = new Map<string, Set<Line>>();
 
   return {
@@ -31,10 +45,7 @@ export const createSwitchboard = (): Switchboard => {
     },
     deliver: news => {
       const lines = news.userIds.flatMap(userId => [...(linesByUser.get(userId) ?? [])]);
-      for (const { socket, sessionId } of lines) {
-        if ('message' in news) socket.send(JSON.stringify(news.message));
-        else if (news.endedSessionId === sessionId) socket.close(SESSION_ENDED_CLOSE_CODE);
-      }
+      for (const line of lines) passOn(news, line, vault);
     },
     hangUpAll: () => {
       for (const lines of linesByUser.values()) {

@@ -1,29 +1,28 @@
-import { distinct, REMINDER_CHANNELS, type Dose } from '@twinporch/domain';
+import { distinct, REMINDER_CHANNELS } from '@twinporch/domain';
+import type { Dose, QueuedReminder, ReminderChannel } from '@twinporch/domain';
 import { sql } from 'kysely';
 
 import type { Writer } from '../database/store.ts';
 
-type DoubleDose = { doseId: string; clashIds: string[] };
-
 /** Something to tell one person. */
-type News = { userId: string; doubleDose: DoubleDose };
+type News = QueuedReminder | { userId: string; doubleDoseId: string };
 
-type GivenDose = Pick<Dose, 'id' | 'givenBy'>;
+/** A job. It holds ids and times alone: each attempt works out anew what there is to say. */
+export type Delivery = News & { familyId: string; channel: ReminderChannel };
+
+type InFamily = Pick<Writer, 'db' | 'familyId'>;
 
 /** Adds a job for each person and channel, which runs once the transaction commits. */
-const queueDeliveries = async (
-  { db, familyId }: Pick<Writer, 'db' | 'familyId'>,
-  news: News[],
-): Promise<void> => {
+export const queueDeliveries = async ({ db, familyId }: InFamily, news: News[]): Promise<void> => {
   const deliveries = news.flatMap(item => REMINDER_CHANNELS.map(channel => ({ ...item, channel })));
   await sql`select app.queue_deliveries(${familyId}, ${JSON.stringify(deliveries)})`.execute(db);
 };
 
-/** Tells the parents and the givers of a dose that clashes with others without anyone's say-so. */
+/** Tells the parents and the givers that a dose clashes with others and that nobody was warned. */
 export const queueDoubleDoseNotice = async (
-  writer: Writer,
-  dose: GivenDose,
-  clashes: GivenDose[],
+  writer: InFamily,
+  dose: Pick<Dose, 'id' | 'givenBy'>,
+  clashes: Pick<Dose, 'givenBy'>[],
 ): Promise<void> => {
   const parents = await writer.db
     .selectFrom('memberships')
@@ -33,10 +32,9 @@ export const queueDoubleDoseNotice = async (
     .execute();
   const giverIds = [dose, ...clashes].map(({ givenBy }) => givenBy);
   const userIds = distinct([...parents.map(({ userId }) => userId), ...giverIds]);
-  const doubleDose = { doseId: dose.id, clashIds: clashes.map(({ id }) => id) };
 
   await queueDeliveries(
     writer,
-    userIds.map(userId => ({ userId, doubleDose })),
+    userIds.map(userId => ({ userId, doubleDoseId: dose.id })),
   );
 };

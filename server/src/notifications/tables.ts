@@ -1,4 +1,10 @@
-import type { DeviceFields, IsoInstant, NotificationPrefs } from '@twinporch/domain';
+import type {
+  DeviceFields,
+  IsoInstant,
+  NotificationPrefs,
+  QueuedReminder,
+} from '@twinporch/domain';
+import type { JSONColumnType } from 'kysely';
 
 export type NotificationTables = {
   notificationPrefs: {
@@ -8,4 +14,9 @@ export type NotificationTables = {
     revision: number;
   };
   devices: DeviceFields & { sessionId: string; userId: string; lastSeen: IsoInstant };
+  reminderLooks: {
+    familyId: string;
+    nextLookAt: IsoInstant;
+    queued: JSONColumnType<QueuedReminder[]>;
+  };
 };

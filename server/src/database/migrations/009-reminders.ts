@@ -34,7 +34,7 @@ language plpgsql security definer set search_path = public, pg_temp as $$ begin
       'identifier', 'deliver',
       'payload', delivery || jsonb_build_object('familyId', family),
       -- Neither a double dose nor a push waits behind a backlog of reminder emails.
-      'priority', case when delivery ? 'doubleDose' or delivery ->> 'channel' = 'push'
+      'priority', case when delivery ? 'doubleDoseId' or delivery ->> 'channel' = 'push'
         then 0 else 1 end
     ))
     from jsonb_array_elements(deliveries) as delivery

@@ -1,0 +1,68 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
+import type { FastifyInstance } from 'fastify';
+import { Logger, run, type RunnerOptions } from 'graphile-worker';
+import { sql } from 'kysely';
+
+import type { Database } from '../database/connect.ts';
+import { deliver } from './deliver.ts';
+import type { Delivery } from './deliveries.ts';
+import { sweep } from './sweep.ts';
+
+const SWEEP_PAUSE_MS = 1000;
+const DELIVERIES_AT_ONCE = 8;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how graphile-worker types a payload
+  namespace GraphileWorker {
+    interface Tasks {
+      deliver: Delivery;
+    }
+  }
+}
+
+/**
+ * graphile-worker leaves a killed process's jobs locked for four hours, by when their reminders are
+ * stale. The mailer's timeouts end a living process's attempt well within these two minutes.
+ */
+export const releaseAbandonedJobs = async (database: Database): Promise<void> => {
+  await sql`select graphile_worker.force_unlock_workers(array(
+    select distinct locked_by from graphile_worker.jobs where locked_at < now() - interval '2 minutes'
+  ))`.execute(database);
+};
+
+export const workerOptions = (server: FastifyInstance): RunnerOptions => ({
+  connectionString: server.settings.DATABASE_URL,
+  concurrency: DELIVERIES_AT_ONCE,
+  noHandleSignals: true,
+  taskList: {
+    deliver: delivery => deliver(server, delivery),
+    releaseAbandonedJobs: () => releaseAbandonedJobs(server.database),
+  },
+  crontab: '* * * * * releaseAbandonedJobs',
+  // Only in batches is a job's outcome stored before the worker says that it has stopped.
+  preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  logger: new Logger(() => (level, message) => {
+    if (level === 'error' || level === 'warning') server.log.warn(message);
+  }),
+});
+
+const keepSweeping = async (server: FastifyInstance, signal: AbortSignal): Promise<void> => {
+  while (!signal.aborted) {
+    await sweep(server, signal).catch(error => server.log.error(error));
+    // Stopping cuts the pause short by rejecting it.
+    await pause(SWEEP_PAUSE_MS, null, { signal }).catch(() => {});
+  }
+};
+
+/** Sweeps and delivers until the returned function is called, which waits for what is under way. */
+export const startReminders = async (server: FastifyInstance): Promise<() => Promise<void>> => {
+  const worker = await run(workerOptions(server));
+  const stopping = new AbortController();
+  const sweeping = keepSweeping(server, stopping.signal);
+
+  return async () => {
+    stopping.abort();
+    await Promise.all([sweeping, worker.stop()]);
+  };
+};
