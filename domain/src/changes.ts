@@ -8,6 +8,7 @@ import type { Member, Person } from './people/member.ts';
 import type { NotificationPrefs } from './reminders/prefs.ts';
 import type { PushMessage } from './reminders/push.ts';
 import type { Task } from './tasks/task.ts';
+import type { IsoInstant } from './time/instants.ts';
 
 /** How far back the doses of a full load reach. Older ones are paged in. */
 export const RECENT_DOSE_DAYS = 30;
@@ -29,6 +30,8 @@ export type Changes = {
   tasks: Task[];
   medications: Medication[];
   doses: Dose[];
+  /** In a reset, `doses` holds every dose given from this instant on. */
+  dosesFrom: IsoInstant;
   /** The reader's own. Null when they have not changed, or were never set. */
   notificationPrefs: NotificationPrefs | null;
   deletions: Deletion[];

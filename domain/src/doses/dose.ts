@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import { idField, instantField, typedText } from '../fields.ts';
+import { isParent, type Member } from '../people/member.ts';
 import type { IsoInstant } from '../time/instants.ts';
 import { amountField } from './amount.ts';
-import { unitField, type DoseUnit } from './medication.ts';
+import { medicationNameField, unitField, type DoseUnit } from './medication.ts';
 
 const MAX_DOSE_NOTE_LENGTH = 500;
 const MAX_CONFIRMED_DOSES = 1000;
@@ -20,6 +21,8 @@ export const newDoseSchema = doseEntrySchema.extend({
   clientId: clientIdField,
   medicationId: idField,
   givenAt: instantField,
+  // What the sheet showed, in case the medication was edited before the dose arrived.
+  medicationName: medicationNameField.optional(),
   unit: unitField.optional(),
   confirmedDoseIds: z.array(clientIdField).max(MAX_CONFIRMED_DOSES).default([]),
   queued: z.boolean().default(false),
@@ -53,6 +56,9 @@ export type Dose = {
 };
 
 export const doseCounts = (dose: Dose): boolean => !dose.errorAt;
+
+export const mayMarkInError = (member: Pick<Member, 'userId' | 'role'>, dose: Dose): boolean =>
+  isParent(member.role) || member.userId === dose.givenBy;
 
 /** Each medication's most recent dose that counts. */
 export const latestDoses = (doses: readonly Dose[]): Dose[] => {

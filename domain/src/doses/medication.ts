@@ -25,11 +25,13 @@ const blankable = z
   .default(null)
   .transform(value => (value === '' ? null : value));
 
+export const medicationNameField = requiredText(MAX_TITLE_LENGTH, 'Enter a name');
+
 export const unitField = z.enum(DOSE_UNITS, 'Choose a unit');
 
 export const medicationSchema = z
   .object({
-    name: requiredText(MAX_TITLE_LENGTH, 'Enter a name'),
+    name: medicationNameField,
     doseAmount: amountField,
     doseUnit: unitField,
     times: z

@@ -2,7 +2,7 @@ import type { Changes } from '@twinporch/domain';
 
 import { childrenSince } from '../children/queries.ts';
 import type { Reader } from '../database/store.ts';
-import { dosesSince } from '../doses/queries.ts';
+import { dosesSince, recentDosesFrom } from '../doses/queries.ts';
 import { eventsSince } from '../events/queries.ts';
 import { readFamily } from '../families/queries.ts';
 import { invitesSince } from '../invites/queries.ts';
@@ -35,6 +35,7 @@ export const readChanges = async (reader: Reader, asked: Cursor): Promise<Change
     tasks,
     medications: await medicationsSince(reader, cursor),
     doses: await dosesSince(reader, cursor),
+    dosesFrom: recentDosesFrom(reader.now),
     notificationPrefs: await prefsSince(reader, cursor),
     deletions: deletions.filter(({ id }) => !stillVisible.has(id)),
   };

@@ -6,6 +6,8 @@ type Plain = 'id' | 'familyId' | 'childId' | 'active' | 'updatedAt';
 
 export type MedicationTables = {
   medications: Pick<Medication, Plain> & {
+    /** Shared by a child's medications of one name, so that they are found with the name sealed. */
+    medicineId: string;
     revision: number;
     sealed: Sealed<Omit<Medication, Plain>>;
   };

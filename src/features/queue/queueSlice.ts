@@ -1,12 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { sortedBy, type Dose, type IsoInstant, type TaskStatus } from '@twinporch/domain';
+import { sortedBy, type Dose } from '@twinporch/domain';
 
+import type { TaskStatusWrite } from '../api/tasks.ts';
 import { signedOut } from '../session/sessionSlice.ts';
 
 /** A queued dose has its `clientId` for an id, until the server gives it one. */
-export type QueuedWrite =
-  | { kind: 'dose'; dose: Dose }
-  | { kind: 'taskStatus'; taskId: string; status: TaskStatus; changedAt: IsoInstant };
+export type QueuedWrite = { kind: 'dose'; dose: Dose } | ({ kind: 'taskStatus' } & TaskStatusWrite);
 
 export type QueueEntry = QueuedWrite & {
   clientId: string;

@@ -1,4 +1,4 @@
-import { postDose } from '../api/doses.ts';
+import { postQueuedDose } from '../api/doses.ts';
 import { refusalIn, type Refusal } from '../api/failure.ts';
 import type { Http } from '../api/http.ts';
 import { putTaskStatus } from '../api/tasks.ts';
@@ -16,7 +16,7 @@ export const finalRefusalIn = <Details>(error: unknown): Refusal<Details> | null
 
 const deliver = async (http: Http, entry: QueueEntry): Promise<QueueEntry> => {
   try {
-    if (entry.kind === 'dose') await postDose(http, entry.dose, { queued: true });
+    if (entry.kind === 'dose') await postQueuedDose(http, entry.dose);
     else await putTaskStatus(http, entry);
     return { ...entry, progress: 'delivered' };
   } catch (error) {
@@ -35,6 +35,8 @@ export const sendQueue =
       getState().queue.find(entry => entry.progress === 'waiting');
 
     for (let entry = nextWaiting(); entry; entry = nextWaiting()) {
-      await dispatch(saveEntry(await deliver(network.http, entry)));
+      const answered = await deliver(network.http, entry);
+      // An entry that left the store meanwhile may have been erased, and must not come back.
+      if (getState().queue.includes(entry)) await dispatch(saveEntry(answered));
     }
   };

@@ -3,7 +3,7 @@ import type { Deletion, Dose, PlainMonth } from '@twinporch/domain';
 import { readJson, readManyJson, writeJson } from '../../shared/device/json.ts';
 import type { KeyValueStore } from '../../shared/device/services.ts';
 import type { Overview, Shelved, ShelvedKind } from './records.ts';
-import { placementsOf, type Shelf } from './shelves.ts';
+import { canMove, placementsOf, type Shelf } from './shelves.ts';
 
 const FAMILY_PREFIX = 'family/';
 
@@ -65,10 +65,8 @@ export const familyCache = (store: KeyValueStore, familyId: string): FamilyCache
     ...records
   }: CacheUpdate): Promise<void> => {
     const placements = placementsOf(records);
-    const touched = [
-      ...deletions,
-      ...placements.map(({ kind, record }) => ({ kind, id: record.id })),
-    ];
+    const movable = placements.filter(canMove);
+    const touched = [...deletions, ...movable.map(({ kind, record }) => ({ kind, id: record.id }))];
     const indexes = await readManyJson<Record<string, Shelf>>(
       store,
       touched.map(({ kind, id }) => indexKey(kind, id)),
@@ -93,6 +91,8 @@ export const familyCache = (store: KeyValueStore, familyId: string): FamilyCache
     for (const { kind, shelf, record } of placements) {
       if (!shelves[shelfKey(kind, shelf)]) (lists[listKey(kind)] ??= []).push(shelf);
       (shelves[shelfKey(kind, shelf)] ??= {})[record.id] = record;
+    }
+    for (const { kind, shelf, record } of movable) {
       (indexes[indexKey(kind, record.id)] ??= {})[record.id] = shelf;
     }
     await writeJson(store, {

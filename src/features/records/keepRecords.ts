@@ -9,7 +9,7 @@ import { cacheOpened, changesArrived, shelvesOpened } from './recordsSlice.ts';
 /** `isOnScreen` turns false if the user signs out or switches family while the disk is busy. */
 type CacheWork = (cache: FamilyCache, isOnScreen: () => boolean) => Promise<void>;
 
-const withCache =
+export const withCache =
   (work: CacheWork): Thunk =>
   async (_, getState, { cacheLock, storage }) => {
     const { familyId, token } = getState().session;
@@ -60,6 +60,22 @@ export const openShelves =
         if (isOnScreen()) dispatch(shelvesOpened({ kind, from, records }));
       }),
     );
+
+/** The newest month on disk that sorts before `before`, or null when nothing older is there. */
+export const findOlderShelf =
+  (kind: ShelvedKind, before: string): Thunk<Promise<PlainMonth | null>> =>
+  async (_, getState, { cacheLock, storage }) => {
+    const { familyId } = getState().session;
+    if (!familyId) return null;
+    await cacheLock.waitForUnlock();
+    const shelves = await familyCache(storage.cache, familyId).listShelves(kind);
+    return (
+      shelves
+        .filter(shelf => shelf < before)
+        .sort()
+        .at(-1) ?? null
+    );
+  };
 
 /** Takes the changes after revision `since` into the store and the cache. */
 export const keepChanges =

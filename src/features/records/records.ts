@@ -1,5 +1,5 @@
 import { DEFAULT_NOTIFICATION_PREFS } from '@twinporch/domain';
-import type { Changes, Instant } from '@twinporch/domain';
+import type { Changes, HistoryCursor, Instant } from '@twinporch/domain';
 
 export const SHELVED_KINDS = ['events', 'tasks', 'medications', 'doses'] as const;
 
@@ -12,6 +12,8 @@ export type Shelved = Pick<Changes, ShelvedKind>;
 export type Overview = Omit<Changes, ShelvedKind | 'reset' | 'deletions' | 'notificationPrefs'> & {
   notificationPrefs: NonNullable<Changes['notificationPrefs']>;
   syncedAt: Instant;
+  /** By child or medication id: how far before `dosesFrom` its doses have been paged in. */
+  pagedBackTo: Record<string, HistoryCursor>;
 };
 
 /** Keeps the same list when nothing changed, so that nothing is drawn again. */
@@ -38,6 +40,8 @@ export const overviewAfter = (
   return {
     revision: changes.revision,
     syncedAt,
+    dosesFrom: known?.dosesFrom ?? changes.dosesFrom,
+    pagedBackTo: known?.pagedBackTo ?? {},
     family: changes.family,
     members: without(merged(known?.members, members, 'userId'), formerMembers),
     formerMembers: without(merged(known?.formerMembers, formerMembers, 'userId'), members),

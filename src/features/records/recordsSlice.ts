@@ -1,5 +1,5 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import type { Changes, PlainMonth } from '@twinporch/domain';
+import type { Changes, Dose, PlainMonth } from '@twinporch/domain';
 
 import { familyChosen, signedOut } from '../session/sessionSlice.ts';
 import { SHELVED_KINDS, type Overview, type Shelved, type ShelvedKind } from './records.ts';
@@ -29,6 +29,13 @@ const takeIn = (state: RecordsState, records: Partial<Shelved>): void => {
   }
 };
 
+/** What is in memory is up to date. A copy from a shelf or a page may be older. */
+const takeInUnknown = (state: RecordsState, records: Partial<Shelved>): void => {
+  for (const kind of SHELVED_KINDS) {
+    for (const record of records[kind] ?? []) state[kind][record.id] ??= record;
+  }
+};
+
 export const recordsSlice = createSlice({
   name: 'records',
   initialState: emptyFrom(THE_BEGINNING),
@@ -47,7 +54,11 @@ export const recordsSlice = createSlice({
       }: PayloadAction<{ kind: ShelvedKind; from: PlainMonth; records: Partial<Shelved> }>,
     ) => {
       state.openFrom[payload.kind] = payload.from;
-      takeIn(state, payload.records);
+      takeInUnknown(state, payload.records);
+    },
+    dosesPagedIn: (state, { payload }: PayloadAction<{ doses: Dose[]; overview: Overview }>) => {
+      state.overview = payload.overview;
+      takeInUnknown(state, payload);
     },
     changesArrived: (
       state,
@@ -65,4 +76,4 @@ export const recordsSlice = createSlice({
   },
 });
 
-export const { cacheOpened, changesArrived, shelvesOpened } = recordsSlice.actions;
+export const { cacheOpened, changesArrived, dosesPagedIn, shelvesOpened } = recordsSlice.actions;

@@ -3,17 +3,24 @@ import type { FamilyEvent, PlainMonth } from '@twinporch/domain';
 
 import type { Shelved, ShelvedKind } from './records.ts';
 
-/** The shelf of records that never stop mattering. It sorts after every month. */
-const ONGOING = 'ongoing';
-
 /** The UTC month in which a record stops mattering, so that launch can leave the past on disk. */
-export type Shelf = PlainMonth | typeof ONGOING;
+export type Shelf = PlainMonth | `ongoing-${string}`;
 
 export type Placement = { kind: ShelvedKind; shelf: Shelf; record: { id: string } };
 
-const shelfOfEvent = ({ start, end, rrule, until }: FamilyEvent): Shelf => {
+/**
+ * For a record that has no end yet. These shelves sort after every month, and are split by id
+ * because Android cannot read a value over 2 MB.
+ */
+const ongoingShelf = (id: string): Shelf => `ongoing-${id.charAt(0)}`;
+
+/** Only these kinds can be deleted, or edited onto another shelf. */
+export const canMove = ({ kind }: { kind: ShelvedKind }): boolean =>
+  kind === 'events' || kind === 'tasks';
+
+const shelfOfEvent = ({ id, start, end, rrule, until }: FamilyEvent): Shelf => {
   if (!rrule) return monthOf(end);
-  if (!until) return ONGOING;
+  if (!until) return ongoingShelf(id);
   // Two days cover the last occurrence's time of day, in any zone.
   const latestStart = toInstant(until) + 2 * DAY;
   return monthOf(toIso(latestStart + toInstant(end) - toInstant(start)));
@@ -32,7 +39,9 @@ export const placementsOf = ({
   doses,
 }: Partial<Shelved>): Placement[] => [
   ...place('events', events, shelfOfEvent),
-  ...place('tasks', tasks, task => (task.completedAt ? monthOf(task.completedAt) : ONGOING)),
-  ...place('medications', medications, () => ONGOING),
+  ...place('tasks', tasks, task =>
+    task.completedAt ? monthOf(task.completedAt) : ongoingShelf(task.id),
+  ),
+  ...place('medications', medications, ({ id }) => ongoingShelf(id)),
   ...place('doses', doses, dose => monthOf(dose.givenAt)),
 ];

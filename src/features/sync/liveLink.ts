@@ -39,7 +39,8 @@ export const openLiveLink = (options: LiveLinkOptions): LiveLink => {
   };
 
   const giveUpAndRetry = (): void => {
-    if (isUp) options.onUpOrDown();
+    // Also after a failed attempt, so that a phone whose network blocks sockets still catches up.
+    options.onUpOrDown();
     close();
     failures += 1;
     waitThen(waitAfter(failures), connect);

@@ -7,7 +7,7 @@ import { sendQueue } from '../queue/sendQueue.ts';
 import { keepChanges } from '../records/keepRecords.ts';
 import { refreshAccount } from '../session/chooseFamily.ts';
 import type { Thunk } from '../store/store.ts';
-import { serverMissed, serverReached } from './connectionSlice.ts';
+import { roundRequested, roundStarted, serverMissed, serverReached } from './connectionSlice.ts';
 
 const catchUp =
   (): Thunk =>
@@ -35,23 +35,31 @@ const catchUpOrLeave = (): Thunk => dispatch =>
     return dispatch(refreshAccount());
   });
 
+const runRound = (): Thunk => async (dispatch, getState) => {
+  const { session, connection } = getState();
+  if (!session.token || !connection.nextRound) return;
+  dispatch(roundStarted());
+  try {
+    if (connection.nextRound.withAccount || connection.failuresInARow > 0) {
+      await dispatch(refreshAccount());
+    }
+    // An entry that cannot be sent must not keep the other home's doses from this phone.
+    await dispatch(sendQueue()).finally(() => dispatch(catchUpOrLeave()));
+    dispatch(serverReached());
+  } catch (error) {
+    if (!isAxiosError(error)) console.error(error);
+    if (getState().session.token === session.token) dispatch(serverMissed());
+  }
+};
+
 /**
  * Sends the queue and fetches what changed. First load, live updates and reconnects all come this
- * way. It never rejects: a failure puts the app offline, and `useSync` tries again.
+ * way, and the calls made during one round share the next. It never rejects: a failure puts the
+ * app offline, and `useSync` tries again.
  */
 export const syncNow =
   ({ withAccount = false } = {}): Thunk =>
-  (dispatch, getState, { syncLock }) =>
-    syncLock.runExclusive(async () => {
-      const { session, connection } = getState();
-      if (!session.token) return;
-      try {
-        if (withAccount || connection.failuresInARow > 0) await dispatch(refreshAccount());
-        // An entry that cannot be sent must not keep the other home's doses from this phone.
-        await dispatch(sendQueue()).finally(() => dispatch(catchUpOrLeave()));
-        dispatch(serverReached());
-      } catch (error) {
-        if (!isAxiosError(error)) console.error(error);
-        if (getState().session.token === session.token) dispatch(serverMissed());
-      }
-    });
+  (dispatch, _, { syncLock }) => {
+    dispatch(roundRequested({ withAccount }));
+    return syncLock.runExclusive(() => dispatch(runRound()));
+  };

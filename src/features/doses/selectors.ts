@@ -1,0 +1,33 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { dosesOfMedicine, sortedBy, type Dose, type Medication } from '@twinporch/domain';
+
+import { selectFamilyQueue } from '../queue/entries.ts';
+import type { StoreState } from '../store/store.ts';
+
+/** By name, stopped ones too. */
+export const selectMedications = createSelector(
+  (state: StoreState) => state.records.medications,
+  (medications): Medication[] =>
+    sortedBy(
+      Object.values(medications),
+      ({ name, createdAt }) => `${name.toLowerCase()} ${createdAt}`,
+    ),
+);
+
+/** The server's doses and those in the queue, each once. A refused dose was given all the same. */
+export const selectDoses = createSelector(
+  [(state: StoreState) => state.records.doses, selectFamilyQueue],
+  (records, queue): Dose[] => {
+    const queued = queue.flatMap(entry => (entry.kind === 'dose' ? [entry.dose] : []));
+    const doses = [...queued, ...Object.values(records)];
+    return [...new Map(doses.map(dose => [dose.clientId, dose])).values()];
+  },
+);
+
+export const selectDosesOfMedicine = createSelector(
+  [(_: StoreState, medication: Medication) => medication, selectMedications, selectDoses],
+  dosesOfMedicine,
+);
+
+/** The server has not given the dose an id of its own yet. */
+export const isOnlyOnThisPhone = (dose: Dose): boolean => dose.id === dose.clientId;
