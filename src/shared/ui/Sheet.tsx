@@ -13,7 +13,7 @@ export const InSheetContext = createContext(false);
 
 const SLIDE = { duration: MOTION_MS };
 
-const Scrim = (props: BottomSheetBackdropProps) => (
+const Scrim = (props: BottomSheetBackdropProps & { pressBehavior?: 'none' }) => (
   <BottomSheetBackdrop
     {...props}
     appearsOnIndex={0}
@@ -21,6 +21,8 @@ const Scrim = (props: BottomSheetBackdropProps) => (
     style={[props.style, styles.scrim]}
   />
 );
+
+const FirmScrim = (props: BottomSheetBackdropProps) => <Scrim {...props} pressBehavior="none" />;
 
 const Ground = ({ style }: BottomSheetBackgroundProps) => <View style={[style, styles.ground]} />;
 
@@ -31,6 +33,8 @@ type SheetProps = {
   text?: string;
   /** For content with a vertical drag of its own, such as a wheel. */
   dragsByGripOnly?: boolean;
+  /** Keeps the sheet open, while it waits for an answer that the person must see. */
+  held?: boolean;
   onClose: () => void;
   children: ReactNode;
 };
@@ -39,10 +43,13 @@ type SheetProps = {
  * Open for as long as it is rendered. Its children are drawn by `SheetHost`, a render later, so a
  * text field's state has to live in a child or fast typing drops letters.
  */
-export const Sheet = ({ title, text, dragsByGripOnly, onClose, children }: SheetProps) => {
+export const Sheet = ({ title, text, dragsByGripOnly, held, onClose, children }: SheetProps) => {
   const insets = useSafeAreaInsets();
   useEffect(() => Keyboard.dismiss(), []);
-  useBackButton(onClose);
+  const dismiss = (): void => {
+    if (!held) onClose();
+  };
+  useBackButton(dismiss);
 
   return (
     <SheetLayer>
@@ -51,18 +58,18 @@ export const Sheet = ({ title, text, dragsByGripOnly, onClose, children }: Sheet
         accessibilityRole={null}
         accessibilityLabel={null}
         animationConfigs={SLIDE}
-        backdropComponent={Scrim}
+        backdropComponent={held ? FirmScrim : Scrim}
         backgroundComponent={Ground}
         handleComponent={Grip}
         enableContentPanningGesture={!dragsByGripOnly}
-        enablePanDownToClose
+        enablePanDownToClose={!held}
         keyboardBlurBehavior="restore"
         topInset={insets.top}
         onClose={onClose}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
-            onAccessibilityEscape={onClose}
+            onAccessibilityEscape={dismiss}
             style={[styles.content, { paddingBottom: insets.bottom + sizes.gap }]}
           >
             {title ? <Heading title={title} text={text} /> : null}

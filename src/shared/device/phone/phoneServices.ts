@@ -48,7 +48,8 @@ export const createPhoneServices = (serverUrl: string): Services => {
     network: { ...linkTo(serverUrl), onConnectedChange: watchConnection() },
     openSystemSettings: () => Linking.openSettings(),
     push: createSystemPush(settings),
-    shareText: async message => void (await Share.share({ message })),
+    // Not awaited: on iOS, some ways of closing the sheet never settle the promise.
+    shareText: async message => void Share.share({ message }),
     storage: { cache: createAsyncStorage('cache'), queue: createAsyncStorage('queue'), settings },
   };
 };

@@ -1,5 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
-import type { PushMessage } from '@twinporch/domain';
+import { pushMessageSchema, type PushMessage } from '@twinporch/domain';
 import { Platform } from 'react-native';
 import notifications, {
   AndroidImportance,
@@ -64,7 +64,8 @@ const watchTaps = (): Subscribe<PushMessage> => {
     // The tap that launches the app may be reported as an event too.
     if (id === lastTappedId || typeof data?.message !== 'string') return;
     lastTappedId = id;
-    waiting = JSON.parse(data.message);
+    // An earlier version of the app may have left a message of another shape.
+    waiting = pushMessageSchema.safeParse(JSON.parse(data.message)).data ?? null;
     passOn();
   };
   const hearEvent = async ({ type, detail }: Event): Promise<void> => {
