@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import { restoreLock, watchAbsences } from '../features/lock/guardApp.ts';
+import { usePush } from '../features/push/usePush.ts';
 import { authoriseRequests } from '../features/session/authorise.ts';
 import { launch } from '../features/session/signInAndOut.ts';
 import { useSelect, useStoreDispatch } from '../features/store/hooks.ts';
@@ -32,6 +33,7 @@ const Launcher = () => {
       .finally(hideLaunchScreen);
   }, [dispatch, hideLaunchScreen]);
   useSync();
+  usePush();
 
   if (!restored) return null;
   return (

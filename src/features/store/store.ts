@@ -8,12 +8,20 @@ import { Mutex } from 'async-mutex';
 
 import type { Services } from '../../shared/device/services.ts';
 import { lockSlice } from '../lock/lockSlice.ts';
+import { pushSlice } from '../push/pushSlice.ts';
 import { queueSlice } from '../queue/queueSlice.ts';
 import { recordsSlice } from '../records/recordsSlice.ts';
 import { sessionSlice } from '../session/sessionSlice.ts';
 import { connectionSlice } from '../sync/connectionSlice.ts';
 
-const reducer = combineSlices(connectionSlice, lockSlice, queueSlice, recordsSlice, sessionSlice);
+const reducer = combineSlices(
+  connectionSlice,
+  lockSlice,
+  pushSlice,
+  queueSlice,
+  recordsSlice,
+  sessionSlice,
+);
 
 export type StoreState = ReturnType<typeof reducer>;
 
