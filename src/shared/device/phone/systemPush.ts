@@ -51,8 +51,8 @@ const show = async (message: PushMessage): Promise<void> => {
 /** A tap can come before any screen listens, so the latest one waits for a listener. */
 const watchTaps = (): Subscribe<PushMessage> => {
   const listeners = new Set<(message: PushMessage) => void>();
+  const tappedIds = new Set<string | undefined>();
   let waiting: PushMessage | null = null;
-  let lastTappedId: string | undefined;
 
   const passOn = (): void => {
     const message = waiting;
@@ -62,8 +62,8 @@ const watchTaps = (): Subscribe<PushMessage> => {
   };
   const hearTap = ({ id, data }: Notification = {}): void => {
     // The tap that launches the app may be reported as an event too.
-    if (id === lastTappedId || typeof data?.message !== 'string') return;
-    lastTappedId = id;
+    if (tappedIds.has(id) || typeof data?.message !== 'string') return;
+    tappedIds.add(id);
     // An earlier version of the app may have left a message of another shape.
     waiting = pushMessageSchema.safeParse(JSON.parse(data.message)).data ?? null;
     passOn();
@@ -73,13 +73,16 @@ const watchTaps = (): Subscribe<PushMessage> => {
   };
 
   notifications.onBackgroundEvent(hearEvent);
-  notifications.onForegroundEvent(hearEvent);
-  notifications.getInitialNotification().then(launch => hearTap(launch?.notification));
 
   return listener => {
     listeners.add(listener);
     passOn();
-    return () => void listeners.delete(listener);
+    notifications.getInitialNotification().then(launch => hearTap(launch?.notification));
+    const stopListening = notifications.onForegroundEvent(hearEvent);
+    return () => {
+      stopListening();
+      listeners.delete(listener);
+    };
   };
 };
 
