@@ -13,7 +13,7 @@ const addCustody = async (family: SampleFamily): Promise<void> => {
   await alex.create('/custody-schedules', {
     familyId,
     childIds: [miaId, leoId],
-    nights: nightsOfPattern('2-2-3', alex.id, sam.id),
+    nights: nightsOfPattern('2-2-3', [alex.id, sam.id]),
     startDate: plusDays(today, daysTo(family, 'monday', -10)),
     transferTime: '17:00',
     location: 'Maple Grove Elementary',

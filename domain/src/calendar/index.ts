@@ -1,6 +1,10 @@
+export * from './currentSchedule.ts';
+export * from './days.ts';
 export * from './edits.ts';
 export * from './event.ts';
+export * from './eventForm.ts';
 export * from './eventSchema.ts';
+export * from './nights.ts';
 export { occurrenceOn, occurrencesIn, onlyOccurrence, type Occurrence } from './occurrences.ts';
 export * from './overlap.ts';
 export * from './repeat.ts';

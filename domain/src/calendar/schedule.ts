@@ -10,7 +10,7 @@ import { everyWeeks } from './repeat.ts';
 import { blocksToReplace, remainsBefore } from './replacement.ts';
 import { timingFrom } from './timing.ts';
 
-const SCHEDULE_NIGHTS = 14;
+export const SCHEDULE_NIGHTS = 14;
 
 /** Which of two parents has each of 14 nights, Monday first. */
 export const CUSTODY_PATTERNS = [
@@ -24,14 +24,11 @@ export const CUSTODY_PATTERNS = [
 
 export type CustodyPattern = (typeof CUSTODY_PATTERNS)[number]['name'];
 
-export const nightsOfPattern = (
-  name: CustodyPattern,
-  firstId: string,
-  secondId: string,
-): string[] =>
+/** The first of the parents has the pattern's A nights, and the second its B nights. */
+export const nightsOfPattern = (name: CustodyPattern, parentIds: string[]): string[] =>
   CUSTODY_PATTERNS.filter(pattern => pattern.name === name)
     .flatMap(pattern => [...pattern.nights.replace(' ', '')])
-    .map(letter => (letter === 'A' ? firstId : secondId));
+    .flatMap(letter => parentIds['AB'.indexOf(letter)] ?? []);
 
 export const custodyScheduleSchema = z.object({
   /** A parent for each night of two weeks, Monday first. `startDate` lies in the first week. */

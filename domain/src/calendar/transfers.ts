@@ -20,21 +20,17 @@ export type Transfer = {
 // Nearly every family has a transfer within the first of these, so the others are seldom expanded.
 const DAYS_TO_LOOK_AHEAD = [15, 90, 731];
 
-/** The transfers from the span's start up to, but not at, its end, earliest first. */
-export const transfersIn = (
-  events: readonly FamilyEvent[],
-  span: Span,
-  zone: string,
-): Transfer[] => {
+/** The timeline has to begin before `from`, to show who had the children until then. */
+export const transfersAlong = (timeline: Stay[], from: Instant): Transfer[] => {
   const transfers = new Map<string, Transfer>();
   const latestStays = new Map<string, Stay>();
 
-  for (const stay of custodyTimeline(events, { start: span.start - 1, end: span.end }, zone)) {
+  for (const stay of timeline) {
     const { start: at, parentId: toParentId, childId, block } = stay;
     const previous = latestStays.get(childId);
     latestStays.set(childId, stay);
     const fromParentId = previous?.end === at ? previous.parentId : null;
-    if (at < span.start || fromParentId === toParentId) continue;
+    if (at < from || fromParentId === toParentId) continue;
 
     const move = `${at} ${fromParentId} ${toParentId}`;
     const siblings = transfers.get(move) ?? { block, childIds: [], reminderOffsetsMin: [] };
@@ -52,6 +48,13 @@ export const transfersIn = (
   }
   return [...transfers.values()];
 };
+
+/** The transfers from the span's start up to, but not at, its end, earliest first. */
+export const transfersIn = (
+  events: readonly FamilyEvent[],
+  { start, end }: Span,
+  zone: string,
+): Transfer[] => transfersAlong(custodyTimeline(events, { start: start - 1, end }, zone), start);
 
 /** The first transfer after `now`, looking two years ahead. */
 export const nextTransfer = (

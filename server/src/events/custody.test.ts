@@ -138,7 +138,7 @@ describe('a custody schedule', () => {
   const schedule = (pattern, startDate, second = riveras.sam) => ({
     familyId: riveras.familyId,
     childIds: [riveras.mia.id, riveras.leo.id],
-    nights: nightsOfPattern(pattern, riveras.alex.id, second.id),
+    nights: nightsOfPattern(pattern, [riveras.alex.id, second.id]),
     startDate,
     transferTime: '17:00',
   });

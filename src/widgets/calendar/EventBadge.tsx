@@ -1,0 +1,24 @@
+import type { FamilyEvent } from '@twinporch/domain';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Volleyball from 'lucide-react-native/icons/volleyball';
+
+import { neutralSwatch, swatches } from '../../shared/theme.ts';
+import { IconBadge } from '../../shared/ui/Badge.tsx';
+import { PersonBadge } from '../people/PersonBadge.tsx';
+
+const BADGES = {
+  school: { icon: GraduationCap, swatch: swatches.blue },
+  appointment: { icon: Stethoscope, swatch: swatches.teal },
+  activity: { icon: Volleyball, swatch: swatches.green },
+  other: { icon: CalendarDays, swatch: neutralSwatch },
+};
+
+/** The icon of an event's type, or the initial of a custody block's parent. */
+export const EventBadge = ({ event }: { event: FamilyEvent }) =>
+  event.type === 'custody' ? (
+    <PersonBadge userId={event.custodyParentId} />
+  ) : (
+    <IconBadge {...BADGES[event.type]} />
+  );

@@ -1,0 +1,51 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import { useTranslation } from 'react-i18next';
+
+import type { EventEditor } from '../../features/calendar/useEventEditor.ts';
+import { useWording } from '../../features/calendar/wording.ts';
+import { useNames } from '../../features/records/useNames.ts';
+import { Button } from '../../shared/ui/Button.tsx';
+import { Notice } from '../../shared/ui/Notice.tsx';
+
+/** How the block in the editor sits with the others: in their way, or over them as a swap. */
+export const CustodyNotice = ({ editor: { overlap, values, change } }: { editor: EventEditor }) => {
+  const { t } = useTranslation('calendar');
+  const names = useNames();
+  const wording = useWording();
+
+  if (overlap) {
+    const { block, childIds, withItself } = overlap;
+    const parentId = block.event.custodyParentId;
+    const stay = wording.stay(childIds, parentId, block);
+    return (
+      <Notice
+        tone="error"
+        title={t('overlap.title', { parent: names.person(parentId) })}
+        text={withItself ? `${stay} ${t('overlap.withItself')}` : stay}
+      >
+        {!values.rrule && !values.isSwap && (
+          <Button
+            small
+            look="onTint"
+            icon={ArrowLeftRight}
+            label={t('overlap.makeSwap')}
+            onPress={() => change({ isSwap: true })}
+          />
+        )}
+      </Notice>
+    );
+  }
+
+  return (
+    values.isSwap && (
+      <Notice tone="accent" icon={ArrowLeftRight} title={t('swap.title')} text={t('swap.text')}>
+        <Button
+          small
+          look="onTint"
+          label={t('swap.undo')}
+          onPress={() => change({ isSwap: false })}
+        />
+      </Notice>
+    )
+  );
+};
