@@ -1,4 +1,7 @@
-import { NEW_YORK } from './time.ts';
+import { at, NEW_YORK } from './time.ts';
+
+/** Of a family that was founded when the test's clock started. */
+export const TRIAL_END = at('2027-02-06 09:00');
 
 export const tokenOf = ({ link }) => link.split('/').at(-1);
 

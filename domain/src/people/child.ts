@@ -1,7 +1,16 @@
 import { z } from 'zod';
 
-import { dateField, MAX_NAME_LENGTH, notesField, requiredText, typedText } from '../fields.ts';
+import {
+  dateField,
+  idField,
+  MAX_NAME_LENGTH,
+  notesField,
+  requiredText,
+  typedText,
+} from '../fields.ts';
+import { distinct } from '../lists.ts';
 import type { PlainDate } from '../time/dates.ts';
+import { MAX_MEMBERS } from './member.ts';
 
 const MAX_ALLERGIES_LENGTH = 500;
 
@@ -13,6 +22,13 @@ export const childSchema = z.object({
 });
 
 export type ChildFields = z.output<typeof childSchema>;
+
+/** With `caregiverIds` left out, those who may see the child stay the same. */
+export const childEditSchema = childSchema.extend({
+  caregiverIds: z.array(idField).max(MAX_MEMBERS).overwrite(distinct).optional(),
+});
+
+export type ChildEdit = z.output<typeof childEditSchema>;
 
 export type Child = ChildFields & { id: string; familyId: string };
 

@@ -1,7 +1,27 @@
-import { MAX_NAME_LENGTH, requiredText } from '../fields.ts';
+import { z } from 'zod';
+
+import { childIdsField, MAX_NAME_LENGTH, requiredText } from '../fields.ts';
 import type { IsoInstant } from '../time/instants.ts';
 
+export const MAX_MEMBERS = 30;
+
+const MAX_HOUSEHOLD_LENGTH = 80;
+
 export type Role = 'owner' | 'coparent' | 'caregiver';
+
+/** The roles that an invite or the owner can give. Ownership is transferred instead. */
+export const GIVEN_ROLES = ['coparent', 'caregiver'] as const;
+
+export const COLOUR_NAMES = [
+  'indigo',
+  'orange',
+  'teal',
+  'magenta',
+  'blue',
+  'green',
+  'amber',
+  'red',
+] as const;
 
 export const MEMBER_COLOURS = {
   indigo: '#6459F8',
@@ -12,7 +32,7 @@ export const MEMBER_COLOURS = {
   green: '#639C00',
   amber: '#C48600',
   red: '#F52121',
-} as const;
+} as const satisfies Record<(typeof COLOUR_NAMES)[number], string>;
 
 export type MemberColour = (typeof MEMBER_COLOURS)[keyof typeof MEMBER_COLOURS];
 
@@ -36,6 +56,32 @@ export type Member = Person & {
 
 export const displayNameField = requiredText(MAX_NAME_LENGTH, 'Enter your name');
 
+export const profileSchema = z.object({
+  displayName: displayNameField,
+  colour: z.enum(MEMBER_COLOURS, 'Choose a color'),
+  household: requiredText(MAX_HOUSEHOLD_LENGTH, 'Enter a name for your home'),
+});
+
+export type Profile = z.output<typeof profileSchema>;
+
+export const accessSchema = z.object({
+  role: z.enum(GIVEN_ROLES, 'Choose co-parent or caregiver'),
+  childIds: childIdsField.default([]),
+});
+
+export type Access = z.output<typeof accessSchema>;
+
 export const isParent = (role: Role): boolean => role !== 'caregiver';
 
 export const defaultHousehold = (displayName: string): string => `${displayName}'s home`;
+
+/** A parent sees every child, so none is assigned to them. */
+export const assignedChildIds = ({ role, childIds }: Access): string[] =>
+  isParent(role) ? [] : childIds;
+
+/** The calendar tells parents apart by colour, so nobody may change to another parent's. */
+export const coloursOpenTo = (userId: string, members: Member[]): MemberColour[] => {
+  const own = members.find(member => member.userId === userId)?.colour;
+  const taken = members.filter(member => isParent(member.role)).map(parent => parent.colour);
+  return Object.values(MEMBER_COLOURS).filter(hue => hue === own || !taken.includes(hue));
+};

@@ -2,6 +2,7 @@ import type { Account } from '@twinporch/domain';
 
 import type { Database } from '../database/connect.ts';
 import type { Vault } from '../database/vault.ts';
+import { signedOut } from '../http/refusal.ts';
 
 export const readAccount = async (
   database: Database,
@@ -12,7 +13,7 @@ export const readAccount = async (
     .selectFrom('users')
     .selectAll()
     .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(signedOut);
 
   const families = await database
     .selectFrom('memberships')

@@ -1,12 +1,18 @@
 import { renewSession } from '../auth/sessions.ts';
 import type { Routes } from '../http/routes.ts';
+import { deleteAccount } from './deleteAccount.ts';
 import { readAccount } from './queries.ts';
 
 export const accountRoutes: Routes = async server => {
-  const { database, services, vault } = server;
+  const { database, services, store, vault } = server;
 
   server.get('/me', async ({ sessionId, userId }) => {
     await renewSession(database, sessionId, services.clock.now());
     return readAccount(database, vault, userId);
+  });
+
+  server.delete('/me', async ({ userId }, reply) => {
+    await store.withoutPolicies(userId, deleteAccount);
+    return reply.code(204).send();
   });
 };

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
-import { Refusal } from '../http/refusal.ts';
+import { signedOut } from '../http/refusal.ts';
 import { findSession } from './sessions.ts';
 
 declare module 'fastify' {
@@ -19,7 +19,7 @@ export const requireSession = (server: FastifyInstance): void => {
     const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
     const session =
       token && (await findSession(server.database, token, server.services.clock.now()));
-    if (!session) throw new Refusal(401, 'signed_out', 'Sign in to continue.');
+    if (!session) throw signedOut();
     request.userId = session.userId;
     request.sessionId = session.id;
   });

@@ -1,8 +1,10 @@
+import type { StoreVerdict } from '@twinporch/domain';
+
 import { Refusal } from '../http/refusal.ts';
 
 export type ReceiptChecker = {
-  /** Asks the store. Gives null for a receipt that it does not know, and throws if it is down. */
-  check: (receipt: string, familyId: string) => Promise<'active' | 'expired' | null>;
+  /** Asks the store, and throws if it is down. Null for an unknown or another family's receipt. */
+  check: (receipt: string, familyId: string) => Promise<StoreVerdict | null>;
 };
 
 /** For a server without store billing. */

@@ -1,10 +1,11 @@
-import { dateAt, MAX_CHILDREN, type Child, type ChildFields } from '@twinporch/domain';
+import { dateAt, MAX_CHILDREN, type Child, type ChildEdit } from '@twinporch/domain';
 
 import { changedAfter, type Cursor } from '../changes/cursor.ts';
 import type { Reader, Writer } from '../database/store.ts';
 import { toRecord } from '../database/toRecord.ts';
 import { invalid } from '../http/refusal.ts';
 import { announce } from '../live/broadcast.ts';
+import { setCaregiversOf } from '../members/assignChildren.ts';
 
 export const childrenSince = async ({ db, vault }: Reader, cursor: Cursor): Promise<Child[]> => {
   const rows = await db.selectFrom('children').selectAll().where(changedAfter(cursor)).execute();
@@ -21,7 +22,7 @@ export const checkRoomForChild = async (writer: Writer): Promise<void> => {
 export const saveChild = async (
   writer: Writer,
   id: string,
-  fields: ChildFields,
+  { caregiverIds, ...fields }: ChildEdit,
 ): Promise<Child> => {
   const { db, vault, familyId, revision, now, timezone } = writer;
   if (fields.birthDate && fields.birthDate > dateAt(now, timezone)) {
@@ -34,6 +35,7 @@ export const saveChild = async (
     .values({ id, familyId, ...content })
     .onConflict(conflict => conflict.column('id').doUpdateSet(content))
     .execute();
+  if (caregiverIds) await setCaregiversOf(writer, id, caregiverIds);
   await announce(writer, 'child.changed', { childIds: [id] });
   return { id, familyId, ...fields };
 };

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { childSchema, idField } from '@twinporch/domain';
+import { childEditSchema, idField } from '@twinporch/domain';
 
 import { idParams, type Routes } from '../http/routes.ts';
+import { deleteChild } from './deleteChild.ts';
 import { checkRoomForChild, saveChild } from './queries.ts';
 
 export const childRoutes: Routes = async server => {
@@ -10,7 +11,7 @@ export const childRoutes: Routes = async server => {
 
   server.post(
     '/children',
-    { schema: { body: childSchema.extend({ familyId: idField }) } },
+    { schema: { body: childEditSchema.extend({ familyId: idField }) } },
     async ({ userId, body: { familyId, ...fields } }, reply) => {
       const child = await store.write({ userId, familyId }, async writer => {
         await checkRoomForChild(writer);
@@ -22,8 +23,17 @@ export const childRoutes: Routes = async server => {
 
   server.put(
     '/children/:id',
-    { schema: { params: idParams, body: childSchema } },
+    { schema: { params: idParams, body: childEditSchema } },
     ({ userId, params: { id }, body }) =>
       store.write({ userId, table: 'children', id }, writer => saveChild(writer, id, body)),
+  );
+
+  server.delete(
+    '/children/:id',
+    { schema: { params: idParams } },
+    async ({ userId, params: { id } }, reply) => {
+      await store.write({ userId, table: 'children', id }, writer => deleteChild(writer, id));
+      return reply.code(204).send();
+    },
   );
 };

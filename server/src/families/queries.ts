@@ -1,13 +1,8 @@
-import { randomUUID } from 'node:crypto';
+import type { Family } from '@twinporch/domain';
 
-import { DAY, defaultHousehold, toIso, TRIAL_DAYS } from '@twinporch/domain';
-import type { Family, NewFamily } from '@twinporch/domain';
-
-import type { Reader } from '../database/store.ts';
-import { notAMember } from '../http/refusal.ts';
-import { addMember } from '../members/addMember.ts';
-
-const FIRST_REVISION = 1;
+import type { Reader, Writer } from '../database/store.ts';
+import { notAMember, notFound } from '../http/refusal.ts';
+import { announce } from '../live/broadcast.ts';
 
 type FamilyState = { family: Family; revision: number; accessRevision: number };
 
@@ -31,26 +26,30 @@ export const readFamily = async (
   return { family, revision, accessRevision };
 };
 
-/** Runs outside row-level security, because the founder is not yet a member of anything. */
-export const foundFamily = async (
-  founder: Reader,
-  { name, displayName, timezone }: NewFamily,
-): Promise<Family> => {
-  const id = randomUUID();
-  await founder.db
-    .insertInto('families')
-    .values({
-      id,
-      timezone,
-      trialEndsAt: toIso(founder.now + TRIAL_DAYS * DAY),
-      entitlement: 'trial',
-      revision: FIRST_REVISION,
-      sealed: founder.vault.seal(id, { name }),
-    })
+type Locked = Pick<Family, 'timezone' | 'entitlement' | 'trialEndsAt'> & { revision: number };
+
+/** Takes the family's lock, as `store.write` does, for work outside row-level security. */
+export const raiseRevision = ({ db }: Reader, familyId: string): Promise<Locked> =>
+  db
+    .updateTable('families')
+    .set(row => ({ revision: row('revision', '+', 1) }))
+    .where('id', '=', familyId)
+    .returning(['revision', 'timezone', 'entitlement', 'trialEndsAt'])
+    .executeTakeFirstOrThrow(notFound);
+
+export const renameFamily = async (writer: Writer, name: string): Promise<Family> => {
+  const { db, vault, familyId } = writer;
+  await db
+    .updateTable('families')
+    .set({ sealed: vault.seal(familyId, { name }) })
+    .where('id', '=', familyId)
     .execute();
-  await addMember(
-    { ...founder, familyId: id, revision: FIRST_REVISION, timezone, role: 'owner' },
-    { displayName, household: defaultHousehold(displayName) },
-  );
-  return (await readFamily(founder, id)).family;
+  await announce(writer, 'family.changed', { everyone: true });
+  return (await readFamily(writer, familyId)).family;
+};
+
+export const deleteFamily = async (writer: Writer): Promise<void> => {
+  // First, while there are still members to address. The news goes out at the commit.
+  await announce(writer, 'family.changed', { everyone: true });
+  await writer.db.deleteFrom('families').where('id', '=', writer.familyId).execute();
 };

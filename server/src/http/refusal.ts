@@ -17,6 +17,8 @@ export class Refusal extends Error {
 export const invalid = (field: string, message: string): Refusal =>
   new Refusal(400, 'invalid', message, { field });
 
+export const signedOut = (): Refusal => new Refusal(401, 'signed_out', 'Sign in to continue.');
+
 export const forbidden = (message = 'Your role in this family does not allow this.'): Refusal =>
   new Refusal(403, 'forbidden', message);
 

@@ -1,8 +1,11 @@
-import type { Changes } from '@twinporch/domain';
+import type { Changes, Member } from '@twinporch/domain';
 import { sql } from 'kysely';
 
 import type { Cursor } from '../changes/cursor.ts';
 import type { Reader } from '../database/store.ts';
+import { notFound } from '../http/refusal.ts';
+
+type FamilyReader = Reader & { familyId: string };
 
 type People = Pick<Changes, 'members' | 'formerMembers'>;
 
@@ -10,6 +13,9 @@ const assignedChildIds = sql<string[]>`array(
   select child_id from caregiver_children
   where family_id = profiles.family_id and user_id = profiles.user_id
 )`;
+
+// Someone who is a parent in one family and a caregiver in another gets no addresses in the second.
+const readerIsParent = sql<boolean>`profiles.family_id = any(array(select app.parent_families()))`;
 
 export const peopleSince = async (
   { db, vault }: Reader,
@@ -22,12 +28,12 @@ export const peopleSince = async (
         .onRef('memberships.familyId', '=', 'profiles.familyId')
         .onRef('memberships.userId', '=', 'profiles.userId'),
     )
-    .leftJoin('users', 'users.id', 'memberships.userId')
+    .leftJoin('users', join => join.onRef('users.id', '=', 'memberships.userId').on(readerIsParent))
     .selectAll('profiles')
     .select(['role', 'joinedAt', 'email', assignedChildIds.as('childIds')])
     .where('profiles.familyId', '=', familyId)
     .where('profiles.revision', '>', since)
-    .orderBy('joinedAt')
+    .orderBy('joinOrder')
     .orderBy('profiles.revision')
     .execute();
 
@@ -40,4 +46,13 @@ export const peopleSince = async (
     else people.formerMembers.push(person);
   }
   return people;
+};
+
+export const listMembers = async (reader: FamilyReader): Promise<Member[]> =>
+  (await peopleSince(reader, { familyId: reader.familyId, since: 0 })).members;
+
+export const findMember = async (reader: FamilyReader, userId: string): Promise<Member> => {
+  const found = (await listMembers(reader)).find(member => member.userId === userId);
+  if (!found) throw notFound();
+  return found;
 };

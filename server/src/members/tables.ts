@@ -1,4 +1,5 @@
 import type { IsoInstant, MemberColour, Person, Role } from '@twinporch/domain';
+import type { Generated } from 'kysely';
 
 import type { Sealed } from '../database/vault.ts';
 
@@ -19,6 +20,7 @@ export type MemberTables = {
     userId: string;
     role: Role;
     joinedAt: IsoInstant;
+    joinOrder: Generated<number>;
     /** When what the member may see last widened or narrowed. An older phone loads anew. */
     accessRevision: number;
   };

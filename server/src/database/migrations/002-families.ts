@@ -1,6 +1,7 @@
 export const families = `
 create table families (
   id uuid primary key,
+  client_id text,
   timezone text not null,
   trial_ends_at timestamptz not null,
   entitlement text not null check (entitlement in ('trial', 'active', 'expired')),
@@ -24,6 +25,7 @@ create table memberships (
   user_id uuid not null references users,
   role text not null check (role in ('owner', 'coparent', 'caregiver')),
   joined_at timestamptz not null,
+  join_order bigint generated always as identity,
   access_revision bigint not null,
   primary key (family_id, user_id),
   foreign key (family_id, user_id) references profiles (family_id, user_id) on delete cascade

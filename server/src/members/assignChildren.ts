@@ -1,0 +1,58 @@
+import { isParent } from '@twinporch/domain';
+
+import { checkOwnChildren } from '../children/checks.ts';
+import type { Writer } from '../database/store.ts';
+import { invalid } from '../http/refusal.ts';
+import { findMember, listMembers } from './queries.ts';
+import { settleAccess } from './settleAccess.ts';
+
+/** The caller settles the member's access afterwards. */
+export const replaceAssignments = async (
+  { db, familyId }: Writer,
+  userId: string,
+  childIds: string[],
+): Promise<void> => {
+  await db
+    .deleteFrom('caregiverChildren')
+    .where('familyId', '=', familyId)
+    .where('userId', '=', userId)
+    .execute();
+  if (childIds.length === 0) return;
+  await db
+    .insertInto('caregiverChildren')
+    .values(childIds.map(childId => ({ familyId, userId, childId })))
+    .execute();
+};
+
+export const setChildrenOf = async (
+  writer: Writer,
+  caregiverId: string,
+  childIds: string[],
+): Promise<void> => {
+  const { role } = await findMember(writer, caregiverId);
+  if (isParent(role)) throw invalid('childIds', 'A parent sees every child');
+  await checkOwnChildren(writer, childIds, 'childIds');
+
+  await replaceAssignments(writer, caregiverId, childIds);
+  await settleAccess(writer, [caregiverId]);
+};
+
+export const setCaregiversOf = async (
+  writer: Writer,
+  childId: string,
+  caregiverIds: string[],
+): Promise<void> => {
+  const caregivers = (await listMembers(writer)).filter(member => !isParent(member.role));
+  if (!caregiverIds.every(id => caregivers.some(caregiver => caregiver.userId === id))) {
+    throw invalid('caregiverIds', 'Choose a caregiver of this family');
+  }
+
+  for (const { userId, childIds } of caregivers) {
+    const maySee = caregiverIds.includes(userId);
+    if (maySee === childIds.includes(childId)) continue;
+
+    const siblingIds = childIds.filter(id => id !== childId);
+    await replaceAssignments(writer, userId, maySee ? [...siblingIds, childId] : siblingIds);
+    await settleAccess(writer, [userId]);
+  }
+};
