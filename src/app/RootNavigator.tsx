@@ -1,9 +1,15 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { useSelect } from '../features/store/hooks.ts';
+import { watchStore } from '../features/billing/watchStore.ts';
+import { listenForInvites } from '../features/invites/heldInvite.ts';
+import { selectMe } from '../features/records/selectors.ts';
+import { useSelect, useStoreDispatch } from '../features/store/hooks.ts';
 import type { StoreState } from '../features/store/store.ts';
 import { CreateFamilyScreen } from '../screens/welcome/CreateFamilyScreen.tsx';
 import { FamilyLoadingScreen } from '../screens/welcome/FamilyLoadingScreen.tsx';
+import { JoinFamilyScreen } from '../screens/welcome/JoinFamilyScreen.tsx';
 import { SignInScreen } from '../screens/welcome/SignInScreen.tsx';
 import { colours } from '../shared/theme.ts';
 import { SheetHost } from '../shared/ui/SheetHost.tsx';
@@ -23,13 +29,20 @@ const selectStage = ({ session, records }: StoreState): Stage => {
   return records.overview ? 'inFamily' : 'loadingFamily';
 };
 
-export const RootNavigator = () => {
+const StageNavigator = () => {
+  const dispatch = useStoreDispatch();
   const stage = useSelect(selectStage);
   const familyId = useSelect(state => state.session.familyId);
+  const role = useSelect(state => state.records.overview && selectMe(state).role);
 
-  // The key unmounts a family's screens and sheets together, at the moment its records go.
+  useEffect(() => {
+    if (role === 'owner') return dispatch(watchStore());
+  }, [dispatch, familyId, role]);
+
+  // The key unmounts screens and sheets together, the moment their records or a parent's rights go.
+  const key = `${stage} ${familyId} ${role === 'caregiver'}`;
   return (
-    <NavigationContainer key={`${stage} ${familyId}`} theme={NAVIGATION_THEME}>
+    <NavigationContainer key={key} theme={NAVIGATION_THEME}>
       <SheetHost>
         {stage === 'inFamily' ? (
           <MainNavigator />
@@ -46,3 +59,30 @@ export const RootNavigator = () => {
     </NavigationContainer>
   );
 };
+
+/** An invite lies over the other screens, so that a link opened mid-edit loses nothing typed. */
+export const RootNavigator = () => {
+  const dispatch = useStoreDispatch();
+  const inviteToken = useSelect(({ session }) => (session.token ? session.inviteToken : null));
+
+  useEffect(() => dispatch(listenForInvites()), [dispatch]);
+
+  return (
+    <View style={styles.screen}>
+      <View collapsable={false} aria-hidden={inviteToken !== null} style={styles.screen}>
+        <StageNavigator />
+      </View>
+      {inviteToken !== null && (
+        <View style={StyleSheet.absoluteFill}>
+          <SheetHost key={inviteToken}>
+            <JoinFamilyScreen token={inviteToken} />
+          </SheetHost>
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

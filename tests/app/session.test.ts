@@ -1,6 +1,8 @@
-import { failWith } from '../../dev/standIns/network.ts';
+import { act } from '@testing-library/react-native';
+
+import { dropRequest, failWith, loseReply } from '../../dev/standIns/network.ts';
 import { launchOn, openPhone } from '../support/phone.tsx';
-import { gatherRiveras } from '../support/riveras.ts';
+import { foundFamily, gatherRiveras, tokenOf } from '../support/riveras.ts';
 import { freshEmail, setUpWorld } from '../support/world.ts';
 
 const world = setUpWorld();
@@ -81,4 +83,103 @@ test('a token that outlived a reinstall does not sign anyone in', async () => {
   await device.storage.cache.clear();
 
   expect(await launchOn(device).findByText('Send code')).toBeVisible();
+});
+
+test('Create family, tried again after a lost reply, leaves one family', async () => {
+  const jo = await world.signIn('jo');
+  const phone = await openPhone(world, jo);
+  await phone.type('Family name', 'Okafors');
+  await phone.type('Your name', 'Jo');
+  const recover = phone.device.network.interfere(/./, loseReply);
+  await phone.press('Create family');
+  await phone.findByText(/can’t be reached/);
+
+  await phone.press('Create family');
+  recover();
+
+  await phone.findByText('Medications');
+  expect((await jo.get('/me')).body.families).toHaveLength(1);
+});
+
+describe('an invite', () => {
+  const inviteJo = async () => {
+    const { familyId, alex } = await foundFamily(world);
+    const invite = await alex.create('/invites', { familyId, role: 'coparent' });
+    return { alex, invite, jo: await world.signIn('jo') };
+  };
+
+  test('survives the app being ended while its holder fetches the code', async () => {
+    const { invite, jo } = await inviteJo();
+    const ended = await openPhone(world);
+    await ended.findByText('Send code');
+    act(() => ended.device.openLink(`twinporch://invite/${tokenOf(invite)}`));
+    await ended.findByText(/Sign in to see the invite/);
+    ended.quit();
+
+    const phone = launchOn(ended.device);
+    await phone.type('Email', jo.email);
+    await phone.press('Send code');
+    await phone.findByText('Check your email');
+    await phone.type('6-digit code', world.codeFor(jo.email));
+
+    expect(await phone.findByText('Join Rivera Family')).toBeVisible();
+  });
+
+  test('can be pasted with the message around it', async () => {
+    const { invite, jo } = await inviteJo();
+    const phone = await openPhone(world, jo);
+    await phone.press('Join a family');
+
+    await phone.type('Invite link', `Join our family on Twinporch: ${invite.link} `);
+    await phone.press('Open invite');
+
+    expect(await phone.findByText('Join Rivera Family')).toBeVisible();
+  });
+
+  test('is spent by declining it', async () => {
+    const { invite, jo } = await inviteJo();
+    const phone = await openPhone(world, jo, { initialUrl: invite.link });
+
+    await phone.press('Decline');
+    await phone.press('Decline invite');
+
+    await phone.findByText('Create family');
+    expect((await jo.post('/invites/preview', { token: tokenOf(invite) })).status).toBe(410);
+  });
+
+  test('that is revoked while on screen says so on Accept', async () => {
+    const { alex, invite, jo } = await inviteJo();
+    const phone = await openPhone(world, jo, { initialUrl: invite.link });
+    await phone.findByText('Join Rivera Family');
+    await phone.type('Your name', 'Jo');
+    await alex.delete(`/invites/${invite.id}`);
+
+    await phone.press('Accept');
+
+    expect(await phone.findByText('This invite is no longer valid')).toBeVisible();
+  });
+
+  test('that did not load can be tried again', async () => {
+    const { invite, jo } = await inviteJo();
+    const phone = await openPhone(world, jo, { initialUrl: invite.link });
+    const recover = phone.device.network.interfere(/invites/, dropRequest);
+    await phone.findByText('The invite didn’t load');
+
+    recover();
+    await phone.press('Try again');
+
+    expect(await phone.findByText('Join Rivera Family')).toBeVisible();
+  });
+
+  test('opened by a member mid-edit returns to what they typed', async () => {
+    const { alex, invite } = await inviteJo();
+    const phone = await openPhone(world, alex);
+    await phone.openTab('Family');
+    await phone.press(/Account$/);
+    await phone.type('Household', 'Elm Street');
+
+    act(() => phone.device.openLink(invite.link));
+
+    expect(await phone.findByLabelText('Household')).toHaveDisplayValue('Elm Street');
+  });
 });

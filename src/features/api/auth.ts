@@ -15,3 +15,5 @@ export const closeSession = (http: Http, token: string): Promise<void> =>
   bodyOf(http.post('/auth/sign-out', {}, { headers: { Authorization: `Bearer ${token}` } }));
 
 export const fetchAccount = (http: Http): Promise<Account> => bodyOf(http.get('/me'));
+
+export const deleteAccount = (http: Http): Promise<void> => bodyOf(http.delete('/me'));

@@ -1,3 +1,7 @@
+import type { Account, Family } from '@twinporch/domain';
+import { t } from 'i18next';
+
+import { showToast } from '../../shared/ui/Toasts.tsx';
 import { fetchAccount } from '../api/auth.ts';
 import { dropFamiliesExcept } from '../records/cache.ts';
 import { openCachedRecords } from '../records/keepRecords.ts';
@@ -29,6 +33,12 @@ export const chooseFamily =
     await dispatch(rememberSession());
   };
 
+const explainIfLost = (shown: Family | undefined, { families }: Account): void => {
+  if (shown && !families.some(({ id }) => id === shown.id)) {
+    showToast(t('families.lost', { ns: 'family', name: shown.name }));
+  }
+};
+
 /** Learns which families the user is in. Then shows the wanted one, the current one or the first. */
 export const refreshAccount =
   (wantedFamilyId?: string): Thunk =>
@@ -37,6 +47,7 @@ export const refreshAccount =
     const account = await fetchAccount(network.http);
     if (token !== getState().session.token) return;
 
+    explainIfLost(getState().records.overview?.family, account);
     dispatch(accountRefreshed(account));
     const familyId = wantedFamilyId ?? getState().session.familyId;
     const family = account.families.find(({ id }) => id === familyId) ?? account.families[0];

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Account } from '@twinporch/domain';
+import type { Account, FamilySummary } from '@twinporch/domain';
 
 type SessionState = {
   /** False until launch has read the keychain and the cache. */
@@ -8,9 +8,19 @@ type SessionState = {
   account: Account | null;
   /** The family on screen. */
   familyId: string | null;
+  /** The token of an invite that waits for an answer. It outlasts signing in and out. */
+  inviteToken: string | null;
 };
 
-const initialState: SessionState = { restored: false, token: null, account: null, familyId: null };
+const NO_FAMILIES: FamilySummary[] = [];
+
+const initialState: SessionState = {
+  restored: false,
+  token: null,
+  account: null,
+  familyId: null,
+  inviteToken: null,
+};
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -32,9 +42,16 @@ export const sessionSlice = createSlice({
     familyChosen: (state, { payload }: PayloadAction<string | null>) => {
       state.familyId = payload;
     },
-    signedOut: () => ({ ...initialState, restored: true }),
+    inviteHeld: (state, { payload }: PayloadAction<string | null>) => {
+      state.inviteToken = payload;
+    },
+    signedOut: ({ inviteToken }) => ({ ...initialState, restored: true, inviteToken }),
+  },
+  selectors: {
+    selectMyFamilies: state => state.account?.families ?? NO_FAMILIES,
   },
 });
 
-export const { accountRefreshed, familyChosen, launchFinished, signedIn, signedOut } =
+export const { accountRefreshed, familyChosen, inviteHeld, launchFinished, signedIn, signedOut } =
   sessionSlice.actions;
+export const { selectMyFamilies } = sessionSlice.selectors;

@@ -5,13 +5,11 @@ import { useRouter } from '../../features/navigation/useRouter.ts';
 import { selectChildren } from '../../features/records/selectors.ts';
 import { useAccess } from '../../features/records/useAccess.ts';
 import { useSelect } from '../../features/store/hooks.ts';
-import { swatches } from '../../shared/theme.ts';
 import { AddButton } from '../../shared/ui/AddButton.tsx';
-import { IconBadge } from '../../shared/ui/Badge.tsx';
 import { EmptyState } from '../../shared/ui/EmptyState.tsx';
-import { Row } from '../../shared/ui/Row.tsx';
 import { Section } from '../../shared/ui/Section.tsx';
 import { Sections } from '../../shared/ui/Sections.tsx';
+import { ChildRow } from '../../widgets/children/ChildRow.tsx';
 import { Page } from '../../widgets/page/Page.tsx';
 
 export const ChildrenScreen = () => {
@@ -19,7 +17,7 @@ export const ChildrenScreen = () => {
   const router = useRouter();
   const children = useSelect(selectChildren);
   const { isParent } = useAccess();
-  const edit = (childId?: string): void => router.navigate('ChildEditor', { childId });
+  const add = (): void => router.navigate('ChildEditor', {});
 
   return (
     <Page title={t('children.title')}>
@@ -27,24 +25,18 @@ export const ChildrenScreen = () => {
         {children.length === 0 ? (
           <EmptyState
             icon={Baby}
-            text={t('children.empty')}
-            action={isParent && { label: t('children.addFirst'), onPress: edit }}
+            text={t(isParent ? 'children.empty' : 'children.emptyForCaregiver')}
+            action={isParent && { label: t('children.addFirst'), onPress: add }}
           />
         ) : (
           <Section>
-            {children.map(({ id, name, allergies }) => (
-              <Row
-                key={id}
-                leading={<IconBadge icon={Baby} swatch={swatches.magenta} />}
-                title={name}
-                detail={allergies && t('children.allergies', { allergies })}
-                onPress={isParent ? () => edit(id) : undefined}
-              />
+            {children.map(child => (
+              <ChildRow key={child.id} child={child} />
             ))}
           </Section>
         )}
       </Sections>
-      {isParent && <AddButton label={t('children.add')} onPress={edit} />}
+      {isParent && <AddButton label={t('children.add')} onPress={add} />}
     </Page>
   );
 };

@@ -5,6 +5,8 @@ import { Section } from '../../shared/ui/Section.tsx';
 import { Sections } from '../../shared/ui/Sections.tsx';
 import { AccountRow } from '../../widgets/account/AccountRow.tsx';
 import { ChildrenRow } from '../../widgets/children/ChildrenRow.tsx';
+import { FamilySettingsRow, MyFamiliesRow } from '../../widgets/family/FamilyRows.tsx';
+import { SecurityRow } from '../../widgets/lock/SecurityRow.tsx';
 import { MembersRow } from '../../widgets/members/MembersRow.tsx';
 import { Page } from '../../widgets/page/Page.tsx';
 import { SubscriptionRow } from '../../widgets/subscription/SubscriptionRow.tsx';
@@ -20,11 +22,18 @@ export const FamilyScreen = () => {
           <ChildrenRow />
           <MembersRow />
         </Section>
+        <Section>
+          <SecurityRow />
+        </Section>
         {isParent && (
           <Section>
             <SubscriptionRow />
           </Section>
         )}
+        <Section>
+          <MyFamiliesRow />
+          <FamilySettingsRow />
+        </Section>
       </Sections>
     </Page>
   );

@@ -19,11 +19,13 @@ export type PageProps = {
   panel?: ReactNode;
   /** Squares the panel's foot, for a page whose content carries the white on. */
   flush?: boolean;
+  /** For a page that the offline and read-only banners do not apply to. */
+  withoutBanners?: boolean;
   children: ReactNode;
 };
 
 /** A screen under a white panel. The first of a stack has a large title; the rest, a way back. */
-export const Page = ({ title, action, panel, flush, children }: PageProps) => {
+export const Page = ({ title, action, panel, flush, withoutBanners, children }: PageProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { key } = useRoute();
@@ -48,7 +50,7 @@ export const Page = ({ title, action, panel, flush, children }: PageProps) => {
           </View>
           {action}
         </View>
-        <Banners />
+        {!withoutBanners && <Banners />}
         {panel}
       </View>
       {children}

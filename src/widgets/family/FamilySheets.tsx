@@ -1,0 +1,121 @@
+import { familyNameSchema, isParent } from '@twinporch/domain';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { deleteFamily, renameFamily } from '../../features/api/families.ts';
+import { useWrite } from '../../features/api/useWrite.ts';
+import { useSchemaForm } from '../../features/forms/useSchemaForm.ts';
+import { selectFamily, selectFamilyId, selectMe } from '../../features/records/selectors.ts';
+import { leaveFamily } from '../../features/session/leave.ts';
+import { useSelect, useStoreDispatch } from '../../features/store/hooks.ts';
+import { Button } from '../../shared/ui/Button.tsx';
+import { Sheet } from '../../shared/ui/Sheet.tsx';
+import { FormText } from '../fields/FormFields.tsx';
+import { Consequences } from '../members/Consequences.tsx';
+import { ConfirmSheet } from '../page/ConfirmSheet.tsx';
+
+type FamilySheetProps = { onClose: () => void };
+
+const RenameForm = ({ onClose }: FamilySheetProps) => {
+  const { t } = useTranslation(['family', 'common']);
+  const write = useWrite();
+  const family = useSelect(selectFamily);
+  const { form, submit, submitting } = useSchemaForm({
+    schema: familyNameSchema,
+    initial: { name: family.name },
+    onSubmit: ({ name }) => write(http => renameFamily(http, family.id, name)).then(onClose),
+  });
+
+  return (
+    <>
+      <FormText
+        control={form.control}
+        name="name"
+        label={t('settings.name')}
+        autoCapitalize="words"
+        onSubmitEditing={submit}
+      />
+      <Button label={t('common:save')} onPress={submit} busy={submitting} />
+    </>
+  );
+};
+
+export const RenameFamilySheet = ({ onClose }: FamilySheetProps) => {
+  const { t } = useTranslation('family');
+  return (
+    <Sheet title={t('settings.rename')} text={t('settings.renameText')} onClose={onClose}>
+      <RenameForm onClose={onClose} />
+    </Sheet>
+  );
+};
+
+/** Years of records go with a family, so a stray tap is not enough. */
+const DeleteForm = () => {
+  const { t } = useTranslation('family');
+  const write = useWrite();
+  const familyId = useSelect(selectFamilyId);
+  const word = t('deleteFamily.word');
+  const { form, submit, submitting } = useSchemaForm({
+    schema: z.object({
+      typed: z
+        .string()
+        .trim()
+        .toUpperCase()
+        .refine(typed => typed === word, t('deleteFamily.mistyped', { word })),
+    }),
+    initial: { typed: '' },
+    onSubmit: () => write(http => deleteFamily(http, familyId)),
+  });
+
+  return (
+    <>
+      <FormText
+        control={form.control}
+        name="typed"
+        label={t('deleteFamily.prompt', { word })}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <Button look="danger" label={t('deleteFamily.label')} onPress={submit} busy={submitting} />
+    </>
+  );
+};
+
+export const DeleteFamilySheet = ({ onClose }: FamilySheetProps) => {
+  const { t } = useTranslation(['family', 'common']);
+  const { name } = useSelect(selectFamily);
+  return (
+    <Sheet
+      title={t('deleteFamily.title', { name })}
+      text={t('deleteFamily.text')}
+      onClose={onClose}
+    >
+      <DeleteForm />
+      <Button look="quiet" label={t('common:cancel')} onPress={onClose} />
+    </Sheet>
+  );
+};
+
+export const LeaveFamilySheet = ({ onClose }: FamilySheetProps) => {
+  const { t } = useTranslation('family');
+  const dispatch = useStoreDispatch();
+  const { name } = useSelect(selectFamily);
+  const me = useSelect(selectMe);
+
+  return (
+    <ConfirmSheet
+      title={t('leave.title', { name })}
+      text={t('leave.text')}
+      confirmLabel={t('leave.label')}
+      onConfirm={() => dispatch(leaveFamily(me))}
+      onClose={onClose}
+    >
+      <Consequences
+        tasks={t('afterLeaving.tasks')}
+        custody={isParent(me.role) && t('afterLeaving.custody')}
+        doses={t('afterLeaving.doses')}
+        invites={isParent(me.role) && t('afterLeaving.invites')}
+      />
+    </ConfirmSheet>
+  );
+};
