@@ -77,6 +77,10 @@ export type Medication = MedicationFields & {
   updatedAt: IsoInstant;
 };
 
+/** Neither stopped nor past its end date. It may not have started yet. */
+export const isCurrentMedication = ({ active, endDate }: Medication, today: PlainDate): boolean =>
+  active && (!endDate || today <= endDate);
+
 // Upper case first, so that "ß" meets "ss".
 const nameKey = (name: string): string =>
   name.normalize('NFKC').toUpperCase().toLowerCase().replace(/\s/g, '');

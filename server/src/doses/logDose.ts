@@ -5,7 +5,7 @@ import type { Dose, NewDose } from '@twinporch/domain';
 
 import type { Writer } from '../database/store.ts';
 import { invalid, Refusal } from '../http/refusal.ts';
-import { announce } from '../live/broadcast.ts';
+import { announcement } from '../live/broadcast.ts';
 import { queueDoubleDoseNotice } from '../notifications/deliveries.ts';
 import { readSurroundings, type Surroundings } from './surroundings.ts';
 
@@ -30,17 +30,17 @@ const doseFrom = (writer: Writer, entry: NewDose, { medication, giver }: Surroun
   errorAt: null,
 });
 
-const insertDose = async (writer: Writer, dose: Dose): Promise<void> => {
-  const { db, vault, revision } = writer;
+const insertDose = async ({ db, vault, revision }: Writer, dose: Dose): Promise<void> => {
   const { medicationName, amount, unit, note, giverName, household, ...columns } = dose;
   const sealed = vault.seal(dose.id, { medicationName, amount, unit, note, giverName, household });
   await db
     .insertInto('doses')
     .values({ ...columns, revision, sealed })
     .onConflict(conflict => conflict.columns(['familyId', 'clientId']).doNothing())
-    .returning('id')
+    .returning(
+      announcement(dose.familyId, 'dose.added', { childIds: [dose.childId] }).as('announced'),
+    )
     .executeTakeFirstOrThrow(() => invalid('clientId', 'This clientId belongs to another dose'));
-  await announce(writer, 'dose.added', { childIds: [dose.childId] });
 };
 
 const refuseClashes = (clashes: Dose[], zone: string): void => {

@@ -11,7 +11,8 @@ import { syncNow } from '../sync/syncNow.ts';
 
 type DoseEntry = Pick<Dose, 'clientId' | 'givenAt' | 'amount' | 'note' | 'confirmedDoseIds'>;
 
-type LogOutcome = { kind: 'saved' | 'queued' | 'unsaved' } | { kind: 'tooClose'; doses: Dose[] };
+type LogOutcome =
+  { kind: 'saved' | 'queued' } | { kind: 'unsaved' } | { kind: 'tooClose'; doses: Dose[] };
 
 const draftDose =
   (medication: Medication, entry: DoseEntry): Thunk<Dose> =>

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { dosesOfMedicine, sortedBy, type Dose, type Medication } from '@twinporch/domain';
+import { sortedBy, type Dose, type Medication } from '@twinporch/domain';
 
 import { selectFamilyQueue } from '../queue/entries.ts';
 import type { StoreState } from '../store/store.ts';
@@ -24,9 +24,11 @@ export const selectDoses = createSelector(
   },
 );
 
-export const selectDosesOfMedicine = createSelector(
-  [(_: StoreState, medication: Medication) => medication, selectMedications, selectDoses],
-  dosesOfMedicine,
+/** In all the user's families, also those that they have since lost. */
+export const selectRefusedDoses = createSelector(
+  (state: StoreState) => state.queue,
+  queue =>
+    queue.flatMap(entry => (entry.kind === 'dose' && entry.progress === 'refused' ? [entry] : [])),
 );
 
 /** The server has not given the dose an id of its own yet. */
