@@ -41,6 +41,7 @@ export const createFakeDevice = ({
   const handedOver: FakeDevice['handedOver'] = { copied: [], shared: [], settingsOpened: 0 };
   const links = createSignal<string>();
   const appStates = createSignal<AppStateStatus>();
+  const openSystemSettings = (): void => void handedOver.settingsOpened++;
   let appState: AppStateStatus = 'active';
 
   return {
@@ -52,10 +53,10 @@ export const createFakeDevice = ({
     keychain: createFakeKeychain(disk),
     links: { initialUrl: async () => initialUrl, onOpen: links.subscribe },
     locale: () => locale,
-    lockPrompt: createFakeLockPrompt(),
+    lockPrompt: createFakeLockPrompt(openSystemSettings),
     MomentPicker: TypedMomentPicker,
     network: createFakeNetwork(serverUrl),
-    openSystemSettings: () => handedOver.settingsOpened++,
+    openSystemSettings,
     push: createFakePush(),
     shareText: async text => void handedOver.shared.push(text),
     storage: {

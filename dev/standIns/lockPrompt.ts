@@ -14,7 +14,7 @@ export type FakeLockPrompt = LockPrompt & {
   asked: Proof[];
 };
 
-export const createFakeLockPrompt = (): FakeLockPrompt => {
+export const createFakeLockPrompt = (openSettings: () => void): FakeLockPrompt => {
   const openPrompts: ((answer: PromptAnswer) => void)[] = [];
   const prompt: FakeLockPrompt = {
     enrolled: 'faceId',
@@ -26,6 +26,7 @@ export const createFakeLockPrompt = (): FakeLockPrompt => {
       prompt.asked.push(proof);
       return prompt.answer ?? new Promise(resolve => openPrompts.push(resolve));
     },
+    openSettings,
   };
   return prompt;
 };

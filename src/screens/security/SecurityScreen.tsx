@@ -17,10 +17,10 @@ import { Page } from '../../widgets/page/Page.tsx';
 
 const NoBiometrics = () => {
   const { t } = useTranslation('lock', { keyPrefix: 'noBiometrics' });
-  const { openSystemSettings } = useServices();
+  const { lockPrompt } = useServices();
   return (
     <Notice tone="accent" title={t('title')} text={t('text')}>
-      <Button small look="onTint" label={t('openSettings')} onPress={openSystemSettings} />
+      <Button small look="onTint" label={t('openSettings')} onPress={lockPrompt.openSettings} />
     </Notice>
   );
 };

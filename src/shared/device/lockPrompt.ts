@@ -12,4 +12,6 @@ export type LockPrompt = {
   biometry: () => Promise<Biometry | null>;
   /** Never rejects, but may never answer if the app is left just as the prompt opens. */
   ask: (reason: string, proof: Proof) => Promise<PromptAnswer>;
+  /** Opens the system's settings, as near to biometrics as it lets an app. */
+  openSettings: () => void;
 };

@@ -1,3 +1,4 @@
+import { Linking, Platform } from 'react-native';
 import {
   ACCESS_CONTROL,
   ACCESSIBLE,
@@ -57,4 +58,8 @@ export const keychainLockPrompt: LockPrompt = {
     return type ? BIOMETRIES[type] : null;
   },
   ask: (reason, proof) => readGuardedItem(reason, proof).catch(() => 'failed'),
+  openSettings: () =>
+    Platform.OS === 'android'
+      ? Linking.sendIntent('android.settings.SECURITY_SETTINGS')
+      : Linking.openSettings(),
 };
