@@ -1,2 +1,3 @@
+export * from './groups.ts';
 export * from './status.ts';
 export * from './task.ts';

@@ -38,6 +38,8 @@ export const typedTaskSchema = (zone: string) =>
       dueAt: toIso(instantAt(dueDate, dueTime, zone)),
     }));
 
+export type TypedTask = z.input<ReturnType<typeof typedTaskSchema>>;
+
 export type TaskStatus = 'open' | 'done';
 
 export type Task = TaskFields & {

@@ -10,7 +10,7 @@ import type { Reader, Writer } from '../database/store.ts';
 import { toRecord } from '../database/toRecord.ts';
 import { notFound } from '../http/refusal.ts';
 import { announce } from '../live/broadcast.ts';
-import { checkChildAndAssignee } from './checks.ts';
+import { assigneeCanSee, checkChildAndAssignee } from './checks.ts';
 import type { TaskTables } from './tables.ts';
 
 export const tasksSince = async ({ db, vault }: Reader, cursor: Cursor): Promise<Task[]> => {
@@ -102,6 +102,9 @@ export const changeTaskStatus = async (
   const { status, completedBy, completedAt } = afterStatusChange(task, change, writer.userId);
   if (isReplay || status === task.status) return task;
 
-  await announce(writer, 'task.changed', { userIds: [task.assigneeId] });
-  return setColumns(writer, id, { status, completedBy, completedAt });
+  // A done task keeps an assignee who has left or lost the child. An open one needs someone.
+  const needsSomeone = status === 'open' && !(await assigneeCanSee(writer, task));
+  const assigneeId = needsSomeone ? writer.userId : task.assigneeId;
+  await announce(writer, 'task.changed', { userIds: [assigneeId] });
+  return setColumns(writer, id, { status, completedBy, completedAt, assigneeId });
 };

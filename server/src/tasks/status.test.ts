@@ -49,6 +49,14 @@ test('a completion that had no effect has none when it is sent again', async () 
   expect((await setStatus(family.rosa, 'done', { clientId: 'tick' })).body.status).toBe('open');
 });
 
+test('a task whose assignee has left goes to whoever reopens it', async () => {
+  const { alex, sam, rosa, familyId } = family;
+  await setStatus(rosa, 'done');
+  await alex.delete(`/families/${familyId}/members/${rosa.id}`);
+
+  expect((await setStatus(sam, 'open')).body.assigneeId).toBe(sam.id);
+});
+
 test("a caregiver cannot complete someone else's task", async () => {
   const samsTask = await addTask(family, { childId: family.leo.id });
 

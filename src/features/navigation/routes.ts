@@ -9,7 +9,8 @@ type PlainRoutes = CalendarRoutes &
   FamilyRoutes & {
     Today: undefined;
     Tasks: undefined;
-    TaskEditor: { taskId?: string };
+    TaskDetail: { taskId: string };
+    TaskEditor: { taskId?: string; childId?: string | null };
     Notifications: undefined;
     Security: undefined;
   };

@@ -15,11 +15,15 @@ type RowProps = {
   /** A word or two above the title. */
   status?: RowStatus | null;
   struck?: boolean;
+  /** Greys the title. */
+  quiet?: boolean;
   leading?: ReactNode;
   /** A row that can be pressed ends in a chevron, unless this says otherwise. */
   trailing?: ReactNode;
   /** A control of its own at the row's end, apart from what `onPress` covers. */
   control?: ReactNode;
+  /** The same, at the row's start. */
+  leadingControl?: ReactNode;
   onPress?: () => void;
 };
 
@@ -28,9 +32,11 @@ export const Row = ({
   detail,
   status,
   struck,
+  quiet = struck,
   leading,
   onPress,
   control,
+  leadingControl,
   trailing = onPress && <Icon icon={ChevronRight} colour="quietIcon" />,
 }: RowProps) => {
   const content = (
@@ -42,7 +48,7 @@ export const Row = ({
             {status.text}
           </Text>
         )}
-        <Text variant="row" colour={struck ? 'secondary' : 'ink'} style={struck && styles.struck}>
+        <Text variant="row" colour={quiet ? 'secondary' : 'ink'} style={struck && styles.struck}>
           {title}
         </Text>
         {detail ? <Text colour="secondary">{detail}</Text> : null}
@@ -52,6 +58,7 @@ export const Row = ({
   );
   return (
     <View style={styles.row}>
+      {leadingControl}
       {onPress ? (
         <Tappable onPress={() => onPress()} style={styles.content}>
           {content}
