@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { watchStore } from '../features/billing/watchStore.ts';
 import { listenForInvites } from '../features/invites/heldInvite.ts';
+import { useOnceUnlocked } from '../features/lock/useOnceUnlocked.ts';
 import { selectMe } from '../features/records/selectors.ts';
 import { useSelect, useStoreDispatch } from '../features/store/hooks.ts';
 import type { StoreState } from '../features/store/store.ts';
@@ -63,7 +64,9 @@ const StageNavigator = () => {
 /** An invite lies over the other screens, so that a link opened mid-edit loses nothing typed. */
 export const RootNavigator = () => {
   const dispatch = useStoreDispatch();
-  const inviteToken = useSelect(({ session }) => (session.token ? session.inviteToken : null));
+  const inviteToken = useOnceUnlocked(
+    useSelect(({ session }) => (session.token ? session.inviteToken : null)),
+  );
 
   useEffect(() => dispatch(listenForInvites()), [dispatch]);
 

@@ -8,6 +8,7 @@ import { ChildrenRow } from '../../widgets/children/ChildrenRow.tsx';
 import { FamilySettingsRow, MyFamiliesRow } from '../../widgets/family/FamilyRows.tsx';
 import { SecurityRow } from '../../widgets/lock/SecurityRow.tsx';
 import { MembersRow } from '../../widgets/members/MembersRow.tsx';
+import { NotificationsRow } from '../../widgets/notifications/NotificationsRow.tsx';
 import { Page } from '../../widgets/page/Page.tsx';
 import { SubscriptionRow } from '../../widgets/subscription/SubscriptionRow.tsx';
 
@@ -23,6 +24,7 @@ export const FamilyScreen = () => {
           <MembersRow />
         </Section>
         <Section>
+          <NotificationsRow />
           <SecurityRow />
         </Section>
         {isParent && (
