@@ -1,0 +1,94 @@
+import type { Transfer } from '@twinporch/domain';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Minus from 'lucide-react-native/icons/minus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { selectMe } from '../../features/records/selectors.ts';
+import { useNames } from '../../features/records/useNames.ts';
+import { useSelect } from '../../features/store/hooks.ts';
+import type { Whereabouts } from '../../features/today/useCustodyNow.ts';
+import { dotted } from '../../features/translations/phrases.ts';
+import { neutralSwatch } from '../../shared/theme.ts';
+import { IconBadge } from '../../shared/ui/Badge.tsx';
+import { Icon } from '../../shared/ui/Icon.tsx';
+import { Text } from '../../shared/ui/Text.tsx';
+import { PersonBadge } from '../people/PersonBadge.tsx';
+
+const BADGE_SIZE = 34;
+
+const HomeBadge = ({ parentId }: { parentId: string | null }) =>
+  parentId ? (
+    <PersonBadge userId={parentId} size={BADGE_SIZE} />
+  ) : (
+    <IconBadge icon={Minus} swatch={neutralSwatch} size={BADGE_SIZE} />
+  );
+
+type LineProps = { title: string; detail: string; children: ReactNode };
+
+const Line = ({ title, detail, children }: LineProps) => (
+  <View style={styles.line}>
+    <View style={styles.badges}>{children}</View>
+    <View style={styles.texts}>
+      <Text variant="row" colour="white">
+        {title}
+      </Text>
+      {detail !== '' && <Text colour="white">{detail}</Text>}
+    </View>
+  </View>
+);
+
+const useWithWhom = (): ((whereabouts: Whereabouts) => string) => {
+  const { t } = useTranslation('today');
+  const names = useNames();
+  const me = useSelect(selectMe);
+  return ({ parentId }) => {
+    if (!parentId) return t('custody.notScheduled');
+    if (parentId === me.userId) return t('custody.withYou');
+    return t('custody.withParent', { name: names.person(parentId) });
+  };
+};
+
+export const WhereaboutsLine = ({ whereabouts }: { whereabouts: Whereabouts }) => {
+  const names = useNames();
+  const withWhom = useWithWhom();
+  return (
+    <Line title={names.children(whereabouts.childIds)} detail={withWhom(whereabouts)}>
+      <HomeBadge parentId={whereabouts.parentId} />
+    </Line>
+  );
+};
+
+type TransferLineProps = {
+  transfer: Transfer;
+  /** Where the children are until then, if this line is to say so. */
+  whereabouts?: Whereabouts;
+};
+
+export const TransferLine = ({ transfer, whereabouts }: TransferLineProps) => {
+  const { t } = useTranslation('today');
+  const names = useNames();
+  const withWhom = useWithWhom();
+  const me = useSelect(selectMe);
+  const { fromParentId, toParentId, childIds, block } = transfer;
+
+  const title = t(toParentId === me.userId ? 'custody.toYou' : 'custody.toParent', {
+    count: childIds.length,
+    children: names.children(childIds),
+    name: names.person(toParentId),
+  });
+  return (
+    <Line title={title} detail={dotted(whereabouts && withWhom(whereabouts), block.event.location)}>
+      <HomeBadge parentId={fromParentId} />
+      <Icon icon={ArrowRight} colour="white" size={18} />
+      <HomeBadge parentId={toParentId} />
+    </Line>
+  );
+};
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  badges: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  texts: { flex: 1 },
+});
