@@ -34,7 +34,7 @@ const server = await startLocalServer({
   PORT,
 }).catch(stopWith('Cannot start the server', 'DATABASE_URL and PORT say where it runs.'));
 await addSampleFamily(server);
-const preview = await startPreview({
+await startPreview({
   port: Number(PREVIEW_PORT),
   serverUrl: server.listeningOrigin,
   inbox,
@@ -53,4 +53,5 @@ for (const { email, name, role } of Object.values(TEST_LOGINS)) {
 }
 
 await remindUntilStopped(server);
-await Promise.all([preview.close(), inbox.close()]);
+// The preview and the inbox hold nothing worth waiting for.
+process.exit();

@@ -20,9 +20,8 @@ export const startServer = async (
 
 /** Sends reminders until SIGTERM or SIGINT. Then finishes those under way and closes the server. */
 export const remindUntilStopped = async (server: FastifyInstance): Promise<void> => {
-  const toldToStop = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-  const stopReminders = await startReminders(server);
-  await toldToStop;
+  const stopReminders = startReminders(server);
+  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   await stopReminders();
   await server.close();
 };

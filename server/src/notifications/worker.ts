@@ -9,7 +9,7 @@ import { deliver } from './deliver.ts';
 import type { Delivery } from './deliveries.ts';
 import { sweep } from './sweep.ts';
 
-const SWEEP_PAUSE_MS = 1000;
+const PAUSE_MS = 1000;
 const DELIVERIES_AT_ONCE = 8;
 
 declare global {
@@ -47,22 +47,32 @@ export const workerOptions = (server: FastifyInstance): RunnerOptions => ({
   }),
 });
 
-const keepSweeping = async (server: FastifyInstance, signal: AbortSignal): Promise<void> => {
-  while (!signal.aborted) {
-    await sweep(server, signal).catch(error => server.log.error(error));
-    // Stopping cuts the pause short by rejecting it.
-    await pause(SWEEP_PAUSE_MS, null, { signal }).catch(() => {});
-  }
+/** Also ends when the worker stops itself, as it does if it cannot store a job's outcome. */
+const runWorker = async (server: FastifyInstance, signal: AbortSignal): Promise<void> => {
+  const worker = await run(workerOptions(server));
+  const stop = (): Promise<void> => worker.stop().catch(error => server.log.warn(error));
+  if (signal.aborted) return stop();
+
+  signal.addEventListener('abort', stop);
+  await worker.promise.finally(() => signal.removeEventListener('abort', stop));
 };
 
 /** Sweeps and delivers until the returned function is called, which waits for what is under way. */
-export const startReminders = async (server: FastifyInstance): Promise<() => Promise<void>> => {
-  const worker = await run(workerOptions(server));
+export const startReminders = (server: FastifyInstance): (() => Promise<void>) => {
   const stopping = new AbortController();
-  const sweeping = keepSweeping(server, stopping.signal);
+  const { signal } = stopping;
+
+  const repeat = async (work: typeof runWorker): Promise<void> => {
+    while (!signal.aborted) {
+      await work(server, signal).catch(error => server.log.error(error));
+      // Stopping cuts the pause short by rejecting it.
+      await pause(PAUSE_MS, null, { signal }).catch(() => {});
+    }
+  };
+  const running = Promise.all([repeat(sweep), repeat(runWorker)]);
 
   return async () => {
     stopping.abort();
-    await Promise.all([sweeping, worker.stop()]);
+    await running;
   };
 };
