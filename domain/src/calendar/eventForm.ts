@@ -32,9 +32,9 @@ const wallSpanOf = (times: FormTimes, allDay = false): WallSpan => ({
 
 const timesOf = ({ start, end }: WallSpan): FormTimes => ({
   startDate: fromDayNumber(dayOf(start)),
-  startTime: toWallTime(start % DAY),
+  startTime: toWallTime(start - dayOf(start) * DAY),
   endDate: fromDayNumber(dayOf(end)),
-  endTime: toWallTime(end % DAY),
+  endTime: toWallTime(end - dayOf(end) * DAY),
 });
 
 export const timesLasting = (date: PlainDate, time: WallTime, length: number): FormTimes => {

@@ -1,4 +1,5 @@
 import {
+  eventFaults,
   eventFormSchema,
   fieldsOfForm,
   findOverlap,
@@ -63,7 +64,7 @@ export const useEventEditor = (params: Routes['EventEditor']): EventEditor => {
   const [sent, setSent] = useState(false);
 
   const overlapOf = (fields: EventFields): Overlap | null => {
-    if (fields.type !== 'custody' || fields.end <= fields.start) return null;
+    if (fields.type !== 'custody' || eventFaults(fields, zone).length > 0) return null;
     const change = event ? planEdit(event, fields, reach, zone) : planNewEvent(fields);
     return findOverlap(events, change, zone);
   };

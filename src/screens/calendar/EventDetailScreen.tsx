@@ -41,14 +41,18 @@ export const EventDetailScreen = ({ route }: ScreenProps<'EventDetail'>) => {
   }
 
   const { event } = occurrence;
+  const canEdit = isParent && !readOnly;
   return (
     <Page
       title={t(event.isSwap ? 'custody.swap' : `detail.titles.${event.type}`)}
+      action={canEdit && <EventActions occurrence={occurrence} />}
       panel={<ZoneNote />}
     >
       <Sections>
         <EventHeading event={event} />
-        {event.type === 'custody' && !event.isSwap && <SwapsOverBlock block={occurrence} />}
+        {event.type === 'custody' && !event.isSwap && (
+          <SwapsOverBlock block={occurrence} canAdd={canEdit} />
+        )}
         <EventFacts occurrence={occurrence} />
         {event.notes !== '' && (
           <Group title={t('editor.notes')}>
@@ -57,7 +61,6 @@ export const EventDetailScreen = ({ route }: ScreenProps<'EventDetail'>) => {
             </Text>
           </Group>
         )}
-        {isParent && !readOnly && <EventActions occurrence={occurrence} />}
       </Sections>
     </Page>
   );

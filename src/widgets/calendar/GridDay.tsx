@@ -16,7 +16,7 @@ type GridDayProps = {
   isToday: boolean;
   selected: boolean;
   showsInitials: boolean;
-  onSelect: (date: PlainDate) => void;
+  onSelect?: (date: PlainDate) => void;
 };
 
 /** Who has the night, for each stripe. */
@@ -48,10 +48,9 @@ export const GridDay = memo(
       <Tappable
         aria-label={spokenLabel}
         accessibilityState={{ selected }}
-        onPress={() => onSelect(day.date)}
+        onPress={() => onSelect?.(day.date)}
         style={styles.cell}
       >
-        {!inMonth && <View style={[StyleSheet.absoluteFill, styles.veil]} />}
         {(selected || isToday) && <View style={[styles.ring, selected && styles.filled]} />}
         <Text
           variant="row"
@@ -74,7 +73,6 @@ export const GridDay = memo(
 
 const styles = StyleSheet.create({
   cell: { flex: 1, minHeight: sizes.touch, alignItems: 'center', paddingTop: 8, paddingBottom: 6 },
-  veil: { backgroundColor: colours.white, opacity: 0.55 },
   ring: {
     position: 'absolute',
     top: 0,
@@ -88,7 +86,7 @@ const styles = StyleSheet.create({
   dots: { height: 4, marginTop: 3, flexDirection: 'row', gap: 2 },
   dot: { width: 4, height: 4, borderRadius: 2 },
   initials: { position: 'absolute', top: 2, bottom: 3, width: sizes.touch, paddingRight: 3 },
-  initialsOnInk: { bottom: 6, paddingRight: 6 },
+  initialsOnInk: { bottom: 7, paddingRight: 4 },
   stripe: { flex: 1, alignItems: 'flex-end', justifyContent: 'flex-end' },
   initial: { fontSize: 10, lineHeight: 12 },
 });

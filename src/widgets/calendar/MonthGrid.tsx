@@ -14,8 +14,9 @@ import { WeekShading } from './WeekShading.tsx';
 type MonthGridProps = {
   month: PlainMonth;
   childId: string | null;
-  selected: PlainDate | null;
-  onSelect: (date: PlainDate) => void;
+  /** Left out, like `onSelect`, for a month that is sliding in or out. */
+  selected?: PlainDate;
+  onSelect?: (date: PlainDate) => void;
 };
 
 export const MonthGrid = memo(({ month, childId, selected, onSelect }: MonthGridProps) => {
@@ -40,7 +41,7 @@ export const MonthGrid = memo(({ month, childId, selected, onSelect }: MonthGrid
         const hasTransfer = week.some(day => day.transfers.length > 0);
         return (
           <View key={row} style={styles.week}>
-            <WeekShading days={week} />
+            <WeekShading days={week} month={month} />
             {week.map((day, column) => (
               <GridDay
                 key={day.date}

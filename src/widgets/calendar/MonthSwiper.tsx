@@ -53,6 +53,8 @@ export const MonthSwiper = ({ month, onChange, renderMonth }: MonthSwiperProps) 
   const { width } = useWindowDimensions();
   const page = pageOf(month);
   const position = useSharedValue(page);
+  // Kept beside the gesture, as a second swipe can begin before the first has been rendered.
+  const heldPage = useSharedValue(page);
   // The first frame draws the shown month alone.
   const hasNeighbours = useDeferredValue(true, false);
 
@@ -61,20 +63,24 @@ export const MonthSwiper = ({ month, onChange, renderMonth }: MonthSwiperProps) 
     position.set(isNear ? withTiming(page, SLIDE) : page);
   }, [page, position]);
 
-  const turn = (pages: number): void => onChange(plusMonths(month, pages));
+  const turnTo = (target: number): void => onChange(plusMonths(`${FIRST_YEAR}-01`, target));
   const swipe = usePanGesture({
     activeOffsetX: [-SLOP, SLOP],
     failOffsetY: [-SLOP, SLOP],
+    onActivate: () => {
+      'worklet';
+      heldPage.set(Math.round(position.get()));
+    },
     onUpdate: ({ translationX }) => {
       'worklet';
-      position.set(clamp(page - translationX / width, 0, LAST_PAGE));
+      position.set(clamp(heldPage.get() - translationX / width, 0, LAST_PAGE));
     },
     onDeactivate: ({ translationX, velocityX, canceled }) => {
       'worklet';
       const reached = canceled ? 0 : Math.round(-(translationX + velocityX * GLIDE) / width);
-      const target = clamp(page + Math.sign(reached), 0, LAST_PAGE);
+      const target = clamp(heldPage.get() + Math.sign(reached), 0, LAST_PAGE);
       position.set(withTiming(target, SLIDE));
-      if (target !== page) scheduleOnRN(turn, target - page);
+      if (target !== heldPage.get()) scheduleOnRN(turnTo, target);
     },
   });
 

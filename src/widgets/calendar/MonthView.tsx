@@ -47,8 +47,7 @@ export const MonthView = ({
             <MonthGrid
               month={drawn}
               childId={childId}
-              selected={drawn === month ? date : null}
-              onSelect={onSelectDate}
+              {...(drawn === month && { selected: date, onSelect: onSelectDate })}
             />
           )}
         />

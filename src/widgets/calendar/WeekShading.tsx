@@ -1,8 +1,15 @@
-import { groupedBy, type CalendarDay, type Lane } from '@twinporch/domain';
+import {
+  groupedBy,
+  monthOf,
+  type CalendarDay,
+  type Lane,
+  type PlainMonth,
+} from '@twinporch/domain';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useNames } from '../../features/records/useNames.ts';
+import { colours } from '../../shared/theme.ts';
 
 /** The side of a day's square, in the drawing's own units. */
 const SIDE = 100;
@@ -24,8 +31,8 @@ const patchesOf = ({ parentIds }: Lane, left: number, top: number, bottom: numbe
   });
 };
 
-/** The parents' colours behind a week. Children who are apart get a stripe each. */
-export const WeekShading = ({ days }: { days: CalendarDay[] }) => {
+/** The parents' colours behind a week, paler outside the month. Each lane is a stripe. */
+export const WeekShading = ({ days, month }: { days: CalendarDay[]; month: PlainMonth }) => {
   const names = useNames();
   const patches = days.flatMap(({ lanes }, column) => {
     const height = SIDE / lanes.length;
@@ -33,6 +40,9 @@ export const WeekShading = ({ days }: { days: CalendarDay[] }) => {
       patchesOf(lane, column * SIDE, row * height, (row + 1) * height),
     );
   });
+  const outsideMonth = days.map(({ date }, column) =>
+    monthOf(date) === month ? '' : `M${column * SIDE} 0h${SIDE}v${SIDE}h${-SIDE}Z`,
+  );
 
   // One path for each parent leaves no hairline between their days.
   return (
@@ -53,6 +63,7 @@ export const WeekShading = ({ days }: { days: CalendarDay[] }) => {
               />
             ),
         )}
+        <Path d={outsideMonth.join('')} fill={colours.white} fillOpacity={0.55} />
       </Svg>
     </View>
   );
