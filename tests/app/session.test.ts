@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 
 import { dropRequest, failWith, loseReply } from '../../dev/standIns/network.ts';
-import { launchOn, openPhone } from '../support/phone.tsx';
+import { launchOn, openPhone, prepareDevice } from '../support/phone.tsx';
 import { foundFamily, gatherRiveras, tokenOf } from '../support/riveras.ts';
 import { freshEmail, setUpWorld } from '../support/world.ts';
 
@@ -70,16 +70,18 @@ test('the app finds its way back once the server recovers', async () => {
 });
 
 test('an expired session goes to Sign in and wipes the cache', async () => {
-  const device = await usedDevice();
+  const phone = await openPhone(world, (await foundFamily(world)).alex);
+  await phone.findByText('Medications');
   await world.server.database.deleteFrom('sessions').execute();
 
-  await launchOn(device).findByText('Send code');
+  act(() => phone.device.setAppState('active'));
 
-  expect(await device.storage.cache.getAllKeys()).toEqual([]);
+  await phone.findByText('Send code');
+  expect(await phone.device.storage.cache.getAllKeys()).toEqual([]);
 });
 
 test('a token that outlived a reinstall does not sign anyone in', async () => {
-  const device = await usedDevice();
+  const device = await prepareDevice(world, await world.signIn());
   await device.storage.cache.clear();
 
   expect(await launchOn(device).findByText('Send code')).toBeVisible();
@@ -99,6 +101,17 @@ test('Create family, tried again after a lost reply, leaves one family', async (
 
   await phone.findByText('Medications');
   expect((await jo.get('/me')).body.families).toHaveLength(1);
+});
+
+test('someone without a family can delete their account', async () => {
+  const jo = await world.signIn('jo');
+  const phone = await openPhone(world, jo);
+
+  await phone.press('Delete account');
+  await phone.press('Delete account');
+
+  await phone.findByText('Send code');
+  expect((await jo.get('/me')).status).toBe(401);
 });
 
 describe('an invite', () => {

@@ -1,6 +1,4 @@
 import { profileSchema } from '@twinporch/domain';
-import LogOut from 'lucide-react-native/icons/log-out';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { saveProfile } from '../../features/api/members.ts';
@@ -8,13 +6,11 @@ import { useWrite } from '../../features/api/useWrite.ts';
 import { useEditor } from '../../features/forms/useEditor.ts';
 import { selectMe } from '../../features/records/selectors.ts';
 import { useSelect } from '../../features/store/hooks.ts';
-import { Button } from '../../shared/ui/Button.tsx';
 import { Hint } from '../../shared/ui/Field.tsx';
 import { FormSection } from '../../shared/ui/Section.tsx';
+import { AccountActions } from '../../widgets/account/AccountActions.tsx';
 import { ColourField } from '../../widgets/account/ColourField.tsx';
-import { DeleteAccountSheet } from '../../widgets/account/DeleteAccountSheet.tsx';
 import { DisplayNameField } from '../../widgets/account/DisplayNameField.tsx';
-import { SignOutButton } from '../../widgets/account/SignOutButton.tsx';
 import { FormText } from '../../widgets/fields/FormFields.tsx';
 import { EditorPage } from '../../widgets/page/EditorPage.tsx';
 
@@ -22,8 +18,6 @@ export const AccountScreen = () => {
   const { t } = useTranslation('family');
   const write = useWrite();
   const { familyId, displayName, colour, household } = useSelect(selectMe);
-  const email = useSelect(state => state.session.account?.user.email);
-  const [deleting, setDeleting] = useState(false);
 
   const editor = useEditor({
     schema: profileSchema,
@@ -45,12 +39,7 @@ export const AccountScreen = () => {
         <FormText control={control} name="household" label={t('account.household')} />
         <Hint>{t('account.householdHint')}</Hint>
       </FormSection>
-      <FormSection>
-        <Hint>{t('account.signedInAs', { email })}</Hint>
-        <SignOutButton look="quiet" icon={LogOut} />
-        <Button look="danger" label={t('account.delete')} onPress={() => setDeleting(true)} />
-      </FormSection>
-      {deleting && <DeleteAccountSheet onClose={() => setDeleting(false)} />}
+      <AccountActions />
     </EditorPage>
   );
 };

@@ -23,7 +23,7 @@ import { Page } from '../../widgets/page/Page.tsx';
 
 export const FamilySettingsScreen = () => {
   const { t } = useTranslation('family');
-  const { name, timezone } = useSelect(selectFamily);
+  const family = useSelect(selectFamily);
   const { isOwner, isParent, readOnly } = useAccess();
   const [sheet, setSheet] = useState<'rename' | 'leave' | 'delete' | null>(null);
   const close = (): void => setSheet(null);
@@ -35,13 +35,13 @@ export const FamilySettingsScreen = () => {
           <Row
             leading={<IconBadge icon={House} swatch={swatches.indigo} />}
             title={t('settings.name')}
-            detail={name}
+            detail={family.name}
             onPress={isParent && !readOnly ? () => setSheet('rename') : undefined}
           />
           <Row
             leading={<IconBadge icon={Globe} swatch={swatches.blue} />}
             title={t('settings.zone')}
-            detail={t('settings.zoneText', { zone: zoneName(timezone) })}
+            detail={t('settings.zoneText', { zone: zoneName(family.timezone) })}
           />
         </Section>
         <Section>
@@ -60,9 +60,9 @@ export const FamilySettingsScreen = () => {
           )}
         </Section>
       </Sections>
-      {sheet === 'rename' && <RenameFamilySheet onClose={close} />}
-      {sheet === 'leave' && <LeaveFamilySheet onClose={close} />}
-      {sheet === 'delete' && <DeleteFamilySheet onClose={close} />}
+      {sheet === 'rename' && <RenameFamilySheet family={family} onClose={close} />}
+      {sheet === 'leave' && <LeaveFamilySheet family={family} onClose={close} />}
+      {sheet === 'delete' && <DeleteFamilySheet family={family} onClose={close} />}
     </Page>
   );
 };

@@ -17,7 +17,7 @@ import { RadioRow } from '../../shared/ui/RadioRow.tsx';
 import { FormSection } from '../../shared/ui/Section.tsx';
 import { InviteLink } from '../../widgets/invites/InviteLink.tsx';
 import { ChildChoice } from '../../widgets/members/ChildChoice.tsx';
-import { useChosenChildren } from '../../widgets/members/useChosenChildren.ts';
+import { useChildChoice } from '../../widgets/members/useChildChoice.ts';
 import { FormPage } from '../../widgets/page/FormPage.tsx';
 
 export const InviteScreen = () => {
@@ -28,11 +28,13 @@ export const InviteScreen = () => {
   const isOffline = useSelect(selectIsOffline);
   const { readOnly } = useAccess();
   const [role, setRole] = useState<Access['role']>('coparent');
-  const [childIds, setChildIds] = useChosenChildren();
+  const childChoice = useChildChoice();
   const [invite, setInvite] = useState<NewInvite | null>(null);
 
   const create = useAction(async () =>
-    setInvite(await write(http => createInvite(http, familyId, { role, childIds }))),
+    setInvite(
+      await write(http => createInvite(http, familyId, { role, childIds: childChoice.childIds })),
+    ),
   );
 
   if (invite) {
@@ -74,7 +76,7 @@ export const InviteScreen = () => {
       </FormSection>
       {role === 'caregiver' && (
         <FormSection>
-          <ChildChoice childIds={childIds} onChange={setChildIds} />
+          <ChildChoice {...childChoice} />
         </FormSection>
       )}
     </FormPage>

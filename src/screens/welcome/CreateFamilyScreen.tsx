@@ -15,8 +15,9 @@ import { Button } from '../../shared/ui/Button.tsx';
 import { Hint } from '../../shared/ui/Field.tsx';
 import { FormSection } from '../../shared/ui/Section.tsx';
 import { Segments } from '../../shared/ui/Segments.tsx';
+import { AccountActions } from '../../widgets/account/AccountActions.tsx';
 import { DisplayNameField } from '../../widgets/account/DisplayNameField.tsx';
-import { SignOutButton } from '../../widgets/account/SignOutButton.tsx';
+import { RefusedDoses } from '../../widgets/doses/RefusedDoses.tsx';
 import { FormText } from '../../widgets/fields/FormFields.tsx';
 import { FormPage } from '../../widgets/page/FormPage.tsx';
 
@@ -51,7 +52,6 @@ export const CreateFamilyScreen = () => {
     <FormPage
       title={t(hasFamily ? 'anotherFamily' : 'firstFamily')}
       withoutBanners
-      action={!hasFamily && <SignOutButton small look="link" />}
       panel={
         <Segments
           choices={WAYS_IN.map(value => ({ value, label: t(`${value}.tab`) }))}
@@ -61,6 +61,7 @@ export const CreateFamilyScreen = () => {
       }
       footer={<Button label={t(`${way}.submit`)} onPress={submit} busy={submitting} />}
     >
+      {!hasFamily && <RefusedDoses />}
       {way === 'create' && (
         <FormSection>
           <Hint>{t('create.intro', { days: TRIAL_DAYS })}</Hint>
@@ -93,6 +94,7 @@ export const CreateFamilyScreen = () => {
           />
         </FormSection>
       )}
+      {!hasFamily && <AccountActions />}
     </FormPage>
   );
 };

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { selectMe } from '../../features/records/selectors.ts';
 import { closeAccount } from '../../features/session/leave.ts';
 import { selectMyFamilies } from '../../features/session/sessionSlice.ts';
 import { useSelect, useStoreDispatch } from '../../features/store/hooks.ts';
@@ -10,10 +9,11 @@ import { Sheet } from '../../shared/ui/Sheet.tsx';
 import { Consequences } from '../members/Consequences.tsx';
 import { ConfirmSheet } from '../page/ConfirmSheet.tsx';
 
-export const DeleteAccountSheet = ({ onClose }: { onClose: () => void }) => {
+type DeleteAccountSheetProps = { userId: string; onClose: () => void };
+
+export const DeleteAccountSheet = ({ userId, onClose }: DeleteAccountSheetProps) => {
   const { t } = useTranslation('family');
   const dispatch = useStoreDispatch();
-  const { userId } = useSelect(selectMe);
   const owned = useSelect(selectMyFamilies).filter(family => family.role === 'owner');
 
   if (owned.length > 0) {

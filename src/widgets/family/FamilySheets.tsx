@@ -1,11 +1,11 @@
-import { familyNameSchema, isParent } from '@twinporch/domain';
+import { familyNameSchema, isParent, type Family } from '@twinporch/domain';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { deleteFamily, renameFamily } from '../../features/api/families.ts';
 import { useWrite } from '../../features/api/useWrite.ts';
 import { useSchemaForm } from '../../features/forms/useSchemaForm.ts';
-import { selectFamily, selectFamilyId, selectMe } from '../../features/records/selectors.ts';
+import { selectMe } from '../../features/records/selectors.ts';
 import { leaveFamily } from '../../features/session/leave.ts';
 import { useSelect, useStoreDispatch } from '../../features/store/hooks.ts';
 import { Button } from '../../shared/ui/Button.tsx';
@@ -14,12 +14,11 @@ import { FormText } from '../fields/FormFields.tsx';
 import { Consequences } from '../members/Consequences.tsx';
 import { ConfirmSheet } from '../page/ConfirmSheet.tsx';
 
-type FamilySheetProps = { onClose: () => void };
+type FamilySheetProps = { family: Family; onClose: () => void };
 
-const RenameForm = ({ onClose }: FamilySheetProps) => {
+const RenameForm = ({ family, onClose }: FamilySheetProps) => {
   const { t } = useTranslation(['family', 'common']);
   const write = useWrite();
-  const family = useSelect(selectFamily);
   const { form, submit, submitting } = useSchemaForm({
     schema: familyNameSchema,
     initial: { name: family.name },
@@ -40,20 +39,19 @@ const RenameForm = ({ onClose }: FamilySheetProps) => {
   );
 };
 
-export const RenameFamilySheet = ({ onClose }: FamilySheetProps) => {
+export const RenameFamilySheet = ({ family, onClose }: FamilySheetProps) => {
   const { t } = useTranslation('family');
   return (
     <Sheet title={t('settings.rename')} text={t('settings.renameText')} onClose={onClose}>
-      <RenameForm onClose={onClose} />
+      <RenameForm family={family} onClose={onClose} />
     </Sheet>
   );
 };
 
 /** Years of records go with a family, so a stray tap is not enough. */
-const DeleteForm = () => {
+const DeleteForm = ({ familyId }: { familyId: string }) => {
   const { t } = useTranslation('family');
   const write = useWrite();
-  const familyId = useSelect(selectFamilyId);
   const word = t('deleteFamily.word');
   const { form, submit, submitting } = useSchemaForm({
     schema: z.object({
@@ -81,30 +79,28 @@ const DeleteForm = () => {
   );
 };
 
-export const DeleteFamilySheet = ({ onClose }: FamilySheetProps) => {
+export const DeleteFamilySheet = ({ family, onClose }: FamilySheetProps) => {
   const { t } = useTranslation(['family', 'common']);
-  const { name } = useSelect(selectFamily);
   return (
     <Sheet
-      title={t('deleteFamily.title', { name })}
+      title={t('deleteFamily.title', { name: family.name })}
       text={t('deleteFamily.text')}
       onClose={onClose}
     >
-      <DeleteForm />
+      <DeleteForm familyId={family.id} />
       <Button look="quiet" label={t('common:cancel')} onPress={onClose} />
     </Sheet>
   );
 };
 
-export const LeaveFamilySheet = ({ onClose }: FamilySheetProps) => {
+export const LeaveFamilySheet = ({ family, onClose }: FamilySheetProps) => {
   const { t } = useTranslation('family');
   const dispatch = useStoreDispatch();
-  const { name } = useSelect(selectFamily);
   const me = useSelect(selectMe);
 
   return (
     <ConfirmSheet
-      title={t('leave.title', { name })}
+      title={t('leave.title', { name: family.name })}
       text={t('leave.text')}
       confirmLabel={t('leave.label')}
       onConfirm={() => dispatch(leaveFamily(me))}

@@ -11,14 +11,14 @@ import { useWrite } from '../../features/api/useWrite.ts';
 import { ConfirmSheet } from '../page/ConfirmSheet.tsx';
 import { ChildChoice } from './ChildChoice.tsx';
 import { Consequences } from './Consequences.tsx';
-import { useChosenChildren } from './useChosenChildren.ts';
+import { useChildChoice } from './useChildChoice.ts';
 
 type MemberSheetProps = { member: Member; onClose: () => void };
 
 export const AssignChildrenSheet = ({ member, onClose }: MemberSheetProps) => {
   const { t } = useTranslation(['family', 'common']);
   const write = useWrite();
-  const [childIds, setChildIds] = useChosenChildren(member.childIds);
+  const childChoice = useChildChoice(member.childIds);
 
   return (
     <ConfirmSheet
@@ -26,10 +26,10 @@ export const AssignChildrenSheet = ({ member, onClose }: MemberSheetProps) => {
       title={t('assign.title', { name: member.displayName })}
       text={t('roleMeanings.caregiver')}
       confirmLabel={t('common:save')}
-      onConfirm={() => write(http => assignChildren(http, member, childIds))}
+      onConfirm={() => write(http => assignChildren(http, member, childChoice.childIds))}
       onClose={onClose}
     >
-      <ChildChoice childIds={childIds} onChange={setChildIds} />
+      <ChildChoice {...childChoice} />
       <Consequences tasks={t('afterChange.hiddenTasks')} doses={t('afterChange.doses')} />
     </ConfirmSheet>
   );
@@ -38,17 +38,21 @@ export const AssignChildrenSheet = ({ member, onClose }: MemberSheetProps) => {
 export const MakeCaregiverSheet = ({ member, onClose }: MemberSheetProps) => {
   const { t } = useTranslation('family');
   const write = useWrite();
-  const [childIds, setChildIds] = useChosenChildren();
+  const childChoice = useChildChoice();
 
   return (
     <ConfirmSheet
       title={t('makeCaregiver.title', { name: member.displayName })}
       text={t('roleMeanings.caregiver')}
       confirmLabel={t('makeCaregiver.label')}
-      onConfirm={() => write(http => changeRole(http, member, { role: 'caregiver', childIds }))}
+      onConfirm={() =>
+        write(http =>
+          changeRole(http, member, { role: 'caregiver', childIds: childChoice.childIds }),
+        )
+      }
       onClose={onClose}
     >
-      <ChildChoice childIds={childIds} onChange={setChildIds} />
+      <ChildChoice {...childChoice} />
       <Consequences
         tasks={t('afterChange.hiddenTasks')}
         custody={t('afterChange.custody')}
