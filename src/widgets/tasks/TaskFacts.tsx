@@ -40,14 +40,12 @@ export const TaskFacts = ({ task }: { task: Task }) => {
       />
       <Row
         leading={<PersonBadge userId={task.assigneeId} />}
-        title={names.person(task.assigneeId)}
-        detail={t('fields.assignee')}
+        title={t('assignedTo', { name: names.person(task.assigneeId) })}
       />
       {task.childId && (
         <Row
           leading={<IconBadge icon={Baby} swatch={swatches.magenta} />}
-          title={names.children([task.childId])}
-          detail={t('fields.child')}
+          title={t('forChild', { name: names.children([task.childId]) })}
         />
       )}
       {task.status === 'open' && (

@@ -38,6 +38,7 @@ export const CustodyCard = () => {
       <HeaderCard
         label={dotted(t('custody.nextTransfer'), countdown)}
         headline={next ? format.dayAndTime(next.at) : t('custody.noTransfer')}
+        text={allMoveTogether ? next.block.event.location : undefined}
       >
         {allMoveTogether ? (
           <TransferLine transfer={next} whereabouts={together} />

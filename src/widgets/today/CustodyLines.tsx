@@ -3,13 +3,12 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Minus from 'lucide-react-native/icons/minus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { selectMe } from '../../features/records/selectors.ts';
 import { useNames } from '../../features/records/useNames.ts';
 import { useSelect } from '../../features/store/hooks.ts';
 import type { Whereabouts } from '../../features/today/useCustodyNow.ts';
-import { dotted } from '../../features/translations/phrases.ts';
 import { neutralSwatch } from '../../shared/theme.ts';
 import { IconBadge } from '../../shared/ui/Badge.tsx';
 import { Icon } from '../../shared/ui/Icon.tsx';
@@ -17,6 +16,7 @@ import { Text } from '../../shared/ui/Text.tsx';
 import { PersonBadge } from '../people/PersonBadge.tsx';
 
 const BADGE_SIZE = 34;
+const MIN_TEXT_WIDTH = 130;
 
 const HomeBadge = ({ parentId }: { parentId: string | null }) =>
   parentId ? (
@@ -27,17 +27,21 @@ const HomeBadge = ({ parentId }: { parentId: string | null }) =>
 
 type LineProps = { title: string; detail: string; children: ReactNode };
 
-const Line = ({ title, detail, children }: LineProps) => (
-  <View style={styles.line}>
-    <View style={styles.badges}>{children}</View>
-    <View style={styles.texts}>
-      <Text variant="row" colour="white">
-        {title}
-      </Text>
-      {detail !== '' && <Text colour="white">{detail}</Text>}
+/** Large text moves below the badges. */
+const Line = ({ title, detail, children }: LineProps) => {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.line}>
+      <View style={styles.badges}>{children}</View>
+      <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+        <Text variant="row" colour="white">
+          {title}
+        </Text>
+        {detail !== '' && <Text colour="white">{detail}</Text>}
+      </View>
     </View>
-  </View>
-);
+  );
+};
 
 const useWithWhom = (): ((whereabouts: Whereabouts) => string) => {
   const { t } = useTranslation('today');
@@ -62,7 +66,7 @@ export const WhereaboutsLine = ({ whereabouts }: { whereabouts: Whereabouts }) =
 
 type TransferLineProps = {
   transfer: Transfer;
-  /** Where the children are until then, if this line is to say so. */
+  /** Where the children are until then. Without it, the line names the place of the transfer. */
   whereabouts?: Whereabouts;
 };
 
@@ -79,7 +83,7 @@ export const TransferLine = ({ transfer, whereabouts }: TransferLineProps) => {
     name: names.person(toParentId),
   });
   return (
-    <Line title={title} detail={dotted(whereabouts && withWhom(whereabouts), block.event.location)}>
+    <Line title={title} detail={whereabouts ? withWhom(whereabouts) : block.event.location}>
       <HomeBadge parentId={fromParentId} />
       <Icon icon={ArrowRight} colour="white" size={18} />
       <HomeBadge parentId={toParentId} />
@@ -88,7 +92,7 @@ export const TransferLine = ({ transfer, whereabouts }: TransferLineProps) => {
 };
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12 },
   badges: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  texts: { flex: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { colours } from '../../shared/theme.ts';
 import { Text } from '../../shared/ui/Text.tsx';
 
-type HeaderCardProps = { label?: string; headline?: string; children: ReactNode };
+type HeaderCardProps = { label?: string; headline?: string; text?: string; children?: ReactNode };
 
 /** Darkens the header's gradient enough for white text. */
-export const HeaderCard = ({ label, headline, children }: HeaderCardProps) => (
+export const HeaderCard = ({ label, headline, text, children }: HeaderCardProps) => (
   <View style={styles.card}>
     <View>
       {label && (
@@ -20,6 +20,7 @@ export const HeaderCard = ({ label, headline, children }: HeaderCardProps) => (
           {headline}
         </Text>
       )}
+      {text ? <Text colour="white">{text}</Text> : null}
     </View>
     {children}
   </View>

@@ -4,7 +4,6 @@ import { selectChildren, selectMe } from '../../features/records/selectors.ts';
 import { useSelect } from '../../features/store/hooks.ts';
 import { selectCustodyBlocks } from '../../features/today/selectors.ts';
 import type { DayPlan } from '../../features/today/useDayPlan.ts';
-import { Text } from '../../shared/ui/Text.tsx';
 import { CustodyCard } from './CustodyCard.tsx';
 import { GlanceCard } from './GlanceCard.tsx';
 import { HeaderCard } from './HeaderCard.tsx';
@@ -18,8 +17,9 @@ export const LeadCard = ({ plan }: { plan: DayPlan }) => {
 
   if (hasChildren) return sharesCustody ? <CustodyCard /> : <GlanceCard plan={plan} />;
   return (
-    <HeaderCard headline={t('welcome.headline', { name: me.displayName })}>
-      <Text colour="white">{t('welcome.text')}</Text>
-    </HeaderCard>
+    <HeaderCard
+      headline={t('welcome.headline', { name: me.displayName })}
+      text={t('welcome.text')}
+    />
   );
 };
