@@ -7,7 +7,7 @@ import { InviteScreen } from '../../screens/family/InviteScreen.tsx';
 import { MemberScreen } from '../../screens/family/MemberScreen.tsx';
 import { MembersScreen } from '../../screens/family/MembersScreen.tsx';
 import { SubscriptionScreen } from '../../screens/family/SubscriptionScreen.tsx';
-import { NotificationsScreen } from '../../screens/notifications/NotificationsScreen.tsx';
+import { NotificationSettingsScreen } from '../../screens/notifications/NotificationSettingsScreen.tsx';
 import { SecurityScreen } from '../../screens/security/SecurityScreen.tsx';
 import { CreateFamilyScreen } from '../../screens/welcome/CreateFamilyScreen.tsx';
 import { Screen, ScreenStack } from '../ScreenStack.tsx';
@@ -18,7 +18,7 @@ export const FamilyStack = () => (
     <Screen name="Children" component={ChildrenScreen} />
     <Screen name="Members" component={MembersScreen} />
     <Screen name="Member" component={MemberScreen} />
-    <Screen name="Notifications" component={NotificationsScreen} />
+    <Screen name="Notifications" component={NotificationSettingsScreen} />
     <Screen name="Security" component={SecurityScreen} />
     <Screen name="FamilySettings" component={FamilySettingsScreen} />
   </ScreenStack>

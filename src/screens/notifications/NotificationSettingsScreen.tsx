@@ -35,7 +35,7 @@ const PushOffNotice = () => {
   );
 };
 
-export const NotificationsScreen = () => {
+export const NotificationSettingsScreen = () => {
   const { t } = useTranslation('notifications');
   const dispatch = useStoreDispatch();
   const controls = useNotificationPrefs();
