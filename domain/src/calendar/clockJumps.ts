@@ -2,6 +2,7 @@ import { IANAZone } from 'luxon';
 
 import { FIRST_YEAR, LAST_YEAR } from '../fields.ts';
 import { DAY, HOUR, type Span } from '../time/instants.ts';
+import { remembered } from '../time/remembered.ts';
 import type { Series } from './series.ts';
 
 const WEEK = 7 * DAY;
@@ -11,13 +12,8 @@ const NIGHT_START = 22 * HOUR;
 const NIGHT_END = 5 * HOUR;
 const LONGEST_JUMP = 2 * HOUR;
 
-const weeksByZone = new Map<string, Span[]>();
-
 /** The weeks of the whole calendar in which the zone's clocks go forward. */
-export const weeksWithJump = (zone: string): Span[] => {
-  const known = weeksByZone.get(zone);
-  if (known) return known;
-
+export const weeksWithJump = remembered((zone: string): Span[] => {
   const clock = IANAZone.create(zone);
   const weeks: Span[] = [];
   const first = Date.UTC(FIRST_YEAR, 0);
@@ -28,9 +24,8 @@ export const weeksWithJump = (zone: string): Span[] => {
     if (nextOffset > offset) weeks.push({ start, end: start + WEEK + DAY });
     offset = nextOffset;
   }
-  weeksByZone.set(zone, weeks);
   return weeks;
-};
+});
 
 const isAtNight = (time: number): boolean => time >= NIGHT_START || time < NIGHT_END;
 

@@ -1,7 +1,7 @@
 import { LAST_YEAR } from '../fields.ts';
 import { toDayNumber } from '../time/dates.ts';
 import { DAY, toInstant, type Span } from '../time/instants.ts';
-import { instantToWall, wallToInstant, type WallReading } from '../time/zones.ts';
+import { instantToWall, wallClockOf, type WallReading } from '../time/zones.ts';
 import type { Timing } from './event.ts';
 import { daysBetweenRepeats } from './repeat.ts';
 
@@ -70,7 +70,8 @@ export const wallSpanOn = ({ startTime, length }: Series, day: number): WallSpan
 
 /** A skipped start that moves forward to the end, or past it, takes the end along. */
 export const toSpan = (wall: WallSpan, zone: string): Span => {
-  const start = wallToInstant(wall.start, zone);
-  const end = wallToInstant(wall.end, zone);
+  const clock = wallClockOf(zone);
+  const start = clock.instantOf(wall.start);
+  const end = clock.instantOf(wall.end);
   return { start, end: end > start ? end : start + wall.end - wall.start };
 };

@@ -1,4 +1,5 @@
 import { DAY, HOUR, MINUTE } from './instants.ts';
+import { remembered } from './remembered.ts';
 
 /** `YYYY-MM-DD`: a calendar day, the same in every zone. */
 export type PlainDate = string;
@@ -14,8 +15,9 @@ const twoDigits = (value: number): string => String(value).padStart(2, '0');
 /** Days since 1 January 1970. */
 export const toDayNumber = (date: PlainDate): number => Date.parse(date) / DAY;
 
-export const fromDayNumber = (dayNumber: number): PlainDate =>
-  new Date(dayNumber * DAY).toISOString().slice(0, 10);
+export const fromDayNumber = remembered((dayNumber: number): PlainDate =>
+  new Date(dayNumber * DAY).toISOString().slice(0, 10),
+);
 
 export const plusDays = (date: PlainDate, days: number): PlainDate =>
   fromDayNumber(toDayNumber(date) + days);

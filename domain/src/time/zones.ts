@@ -3,46 +3,65 @@ import { IANAZone } from 'luxon';
 import { fromDayNumber, sinceMidnight, toDayNumber, toWallTime } from './dates.ts';
 import type { PlainDate, WallTime } from './dates.ts';
 import { DAY, MINUTE, type Instant, type Span } from './instants.ts';
+import { remembered } from './remembered.ts';
 
 /** What a wall clock and calendar read, counted in milliseconds as if the zone were UTC. */
 export type WallReading = number;
 
-// Asking the system for an offset is slow, above all on a phone, so each day is asked about once.
-const midnightOffsets = new Map<string, Map<number, number>>();
-
-const lookUpOffset = (instant: Instant, zone: string): number =>
-  IANAZone.create(zone).offset(instant) * MINUTE;
-
-const offsetAtUtcMidnight = (dayNumber: number, zone: string): number => {
-  const known = midnightOffsets.get(zone)?.get(dayNumber);
-  if (known !== undefined) return known;
-
-  const offset = lookUpOffset(dayNumber * DAY, zone);
-  const offsets = midnightOffsets.get(zone) ?? new Map<number, number>();
-  midnightOffsets.set(zone, offsets.set(dayNumber, offset));
-  return offset;
+/** Turns instants into one zone's wall readings, and back. */
+type WallClock = {
+  read: (instant: Instant) => WallReading;
+  /** A time that a clock change skips moves forward. One that occurs twice means the first. */
+  instantOf: (wall: WallReading) => Instant;
 };
 
-const offsetAt = (instant: Instant, zone: string): number => {
-  const dayNumber = Math.floor(instant / DAY);
-  const offset = offsetAtUtcMidnight(dayNumber, zone);
-  const clocksChange = offset !== offsetAtUtcMidnight(dayNumber + 1, zone);
-  return clocksChange ? lookUpOffset(instant, zone) : offset;
-};
+export const wallClockOf = remembered((zone: string): WallClock => {
+  // Asking the system is slow, above all on a phone, so it is asked about UTC midnights, and about
+  // other minutes only on a day when clocks change.
+  const offsetInMinute = remembered(
+    (minute: number) => IANAZone.create(zone).offset(minute * MINUTE) * MINUTE,
+  );
+  const offsetAtMidnight = (day: number): number => offsetInMinute((day * DAY) / MINUTE);
+
+  /** The offset that holds through a day and its two neighbours, or null if clocks change then. */
+  const steadyOffset = remembered((day: number) => {
+    const offset = offsetAtMidnight(day - 1);
+    return offset === offsetAtMidnight(day + 2) ? offset : null;
+  });
+
+  const offsetAt = (instant: Instant): number => {
+    const day = Math.floor(instant / DAY);
+    const offset = offsetAtMidnight(day);
+    return offset === offsetAtMidnight(day + 1)
+      ? offset
+      : offsetInMinute(Math.floor(instant / MINUTE));
+  };
+  const read: WallClock['read'] = instant => instant + offsetAt(instant);
+
+  const instantNearChange = (wall: WallReading): Instant => {
+    const byEarlierClock = wall - offsetAt(wall - DAY);
+    if (read(byEarlierClock) === wall) return byEarlierClock;
+
+    const byLaterClock = wall - offsetAt(wall + DAY);
+    return read(byLaterClock) === wall ? byLaterClock : byEarlierClock;
+  };
+
+  return {
+    read,
+    instantOf: wall => {
+      const offset = steadyOffset(Math.floor(wall / DAY));
+      return offset === null ? instantNearChange(wall) : wall - offset;
+    },
+  };
+});
 
 export const isKnownZone = (zone: string): boolean => IANAZone.isValidZone(zone);
 
 export const instantToWall = (instant: Instant, zone: string): WallReading =>
-  instant + offsetAt(instant, zone);
+  wallClockOf(zone).read(instant);
 
-/** A time that a clock change skips moves forward. One that occurs twice means the first. */
-export const wallToInstant = (wall: WallReading, zone: string): Instant => {
-  const byEarlierClock = wall - offsetAt(wall - DAY, zone);
-  if (instantToWall(byEarlierClock, zone) === wall) return byEarlierClock;
-
-  const byLaterClock = wall - offsetAt(wall + DAY, zone);
-  return instantToWall(byLaterClock, zone) === wall ? byLaterClock : byEarlierClock;
-};
+export const wallToInstant = (wall: WallReading, zone: string): Instant =>
+  wallClockOf(zone).instantOf(wall);
 
 export const instantAt = (date: PlainDate, time: WallTime, zone: string): Instant =>
   wallToInstant(toDayNumber(date) * DAY + sinceMidnight(time), zone);
