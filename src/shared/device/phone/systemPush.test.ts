@@ -59,6 +59,14 @@ test('a denied permission gives no token', async () => {
   expect(await launch().register()).toBeNull();
 });
 
+test('a permission that is granted is not asked for again', async () => {
+  system.getNotificationSettings.mockResolvedValueOnce({ authorizationStatus: 1 });
+
+  await launch().register();
+
+  expect(system.requestPermission).not.toHaveBeenCalled();
+});
+
 test('an installation keeps a token of its own', async () => {
   const disk = {};
   const token = await launch(disk).register();

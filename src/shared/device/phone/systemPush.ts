@@ -21,6 +21,14 @@ const permissionIn = ({ authorizationStatus }: NotificationSettings): PushPermis
   return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
 };
 
+const readPermission = async (): Promise<PushPermission> =>
+  permissionIn(await notifications.getNotificationSettings());
+
+/** On Android even a needless request can send the app to the background, and so lock it. */
+const obtainPermission = async (): Promise<boolean> =>
+  (await readPermission()) === 'granted' ||
+  permissionIn(await notifications.requestPermission()) === 'granted';
+
 /** With no push vendor, the token only tells this installation from the person's others. */
 const installationToken = async (settings: KeyValueStore): Promise<string> => {
   const token = (await settings.getItem(TOKEN_KEY)) ?? nanoid();
@@ -88,11 +96,8 @@ const watchTaps = (): Subscribe<PushMessage> => {
 
 /** Call this before the app is registered, or a tap from the background finds no handler. */
 export const createSystemPush = (settings: KeyValueStore): PushService => ({
-  permission: async () => permissionIn(await notifications.getNotificationSettings()),
-  register: async () => {
-    const permission = permissionIn(await notifications.requestPermission());
-    return permission === 'granted' ? installationToken(settings) : null;
-  },
+  permission: readPermission,
+  register: async () => ((await obtainPermission()) ? installationToken(settings) : null),
   show,
   onReceive: watchTaps(),
 });
