@@ -48,7 +48,7 @@ test('choosing a child drops an assignee who cannot see that child', async () =>
   await addTask(family, { assigneeId: family.rosa.id });
   const phone = await openTasks(family.alex);
   await phone.press('Refill the inhaler');
-  await phone.press('Edit');
+  await phone.press('Edit task');
 
   await phone.press('Mia');
   await phone.press('Save');
@@ -111,6 +111,29 @@ test('a completion of a task that was deleted meanwhile shows its reason until d
   expect(await phone.findByText('“Refill the inhaler” was not marked as done')).toBeVisible();
   await phone.press('Dismiss');
   await phone.untilGone('This no longer exists.');
+});
+
+test('deleting a task asks first, and returns to the list', async () => {
+  await addTask(family);
+  const phone = await openTasks(family.alex);
+  await phone.press('Refill the inhaler');
+
+  await phone.press('Delete task');
+  await phone.findByText('Delete this task?');
+  await phone.press('Delete task');
+
+  expect(await phone.findByText(/^Add a form to sign/)).toBeVisible();
+});
+
+test('after the trial a task can be read but not completed', async () => {
+  await addTask(family);
+  world.clock.set(at('2027-02-06 09:00'));
+
+  const phone = await openTasks(family.sam);
+
+  expect(
+    await phone.findByRole('checkbox', { name: 'Complete Refill the inhaler' }),
+  ).toBeDisabled();
 });
 
 describe("on a caregiver's phone", () => {

@@ -25,9 +25,10 @@ export const TasksScreen = () => {
   const { t } = useTranslation(['tasks', 'common']);
   const router = useRouter();
   const names = useNames();
-  const { isParent } = useAccess();
+  const { isParent, readOnly } = useAccess();
   const [childId, setChildId] = useChildFilter();
   const { groups, isLoading, showEarlier } = useTaskGroups(childId);
+  const canAdd = isParent && !readOnly;
   const add = { label: t('add'), onPress: () => router.navigate('TaskEditor', { childId }) };
 
   const listed = GROUP_ORDER.filter(key => groups[key].length > 0).map(key => {
@@ -35,7 +36,7 @@ export const TasksScreen = () => {
     const detail = key === 'done' && showEarlier ? t('latest', { count }) : String(count);
     return { key, title: t(`groups.${key}`), detail, data: groups[key] };
   });
-  const whenNoTasks = t(isParent ? 'empty.parent' : 'empty.caregiver');
+  const whenNoTasks = t(canAdd ? 'empty.canAdd' : 'empty.cannotAdd');
   const whenEmpty = childId ? t('empty.child', { name: names.children([childId]) }) : whenNoTasks;
   const earlierButton = showEarlier && (
     <Button look="link" label={t('showEarlier')} onPress={showEarlier} />
@@ -56,10 +57,10 @@ export const TasksScreen = () => {
         keyOf={task => task.id}
         renderRow={task => <TaskRow task={task} />}
         header={<RefusedTaskNotices style={styles.notice} />}
-        empty={<EmptyState icon={CircleCheckBig} text={whenEmpty} action={isParent && add} />}
+        empty={<EmptyState icon={CircleCheckBig} text={whenEmpty} action={canAdd && add} />}
         footer={isLoading ? <LoadingRows label={t('common:loading')} /> : earlierButton}
       />
-      {isParent && listed.length > 0 && <AddButton {...add} />}
+      {canAdd && listed.length > 0 && <AddButton {...add} />}
     </Page>
   );
 };

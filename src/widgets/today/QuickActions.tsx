@@ -46,14 +46,16 @@ const LogDoseButton = () => {
 export const QuickActions = () => {
   const { t } = useTranslation('tasks');
   const router = useRouter();
-  const { isParent } = useAccess();
+  const { isParent, readOnly } = useAccess();
   const hasChildren = useSelect(selectChildren).length > 0;
   const addTask = (): void => router.navigate('TaskEditor', {});
 
   return (
     <Columns>
       {hasChildren && <LogDoseButton />}
-      {isParent && <Button look="onGradient" icon={Plus} label={t('add')} onPress={addTask} />}
+      {isParent && !readOnly && (
+        <Button look="onGradient" icon={Plus} label={t('add')} onPress={addTask} />
+      )}
     </Columns>
   );
 };
