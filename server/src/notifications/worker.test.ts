@@ -37,10 +37,10 @@ test('a running server sweeps and sends by itself', async () => {
 
 test('sending goes on after the database failed to mark a job as done', async () => {
   jest.spyOn(server.log, 'warn').mockImplementation(() => heard.emit('warning'));
-  await sql`create function fail() returns trigger language plpgsql as 'begin raise exception ''Down''; end';
-    create trigger fail before delete on graphile_worker._private_jobs execute function fail()`.execute(
-    server.database,
-  );
+  await sql`create function fail() returns trigger language plpgsql
+    as $$ begin raise exception 'Down'; end $$;
+    create trigger fail before delete on graphile_worker._private_jobs
+    execute function fail()`.execute(server.database);
   await Promise.all([once(heard, 'warning'), emailForTaskDue('09:30')]);
   await sql`drop function fail cascade`.execute(server.database);
 

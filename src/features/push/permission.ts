@@ -14,7 +14,8 @@ export const readPushPermission =
 export const askForPushOnce =
   (): Thunk =>
   async (dispatch, _, { push, storage }) => {
-    if (await readJson<boolean>(storage.settings, ASKED_KEY)) return;
+    const hasAsked = await readJson<boolean>(storage.settings, ASKED_KEY);
+    if (hasAsked && (await push.permission()) !== 'unasked') return;
 
     await writeJson(storage.settings, { [ASKED_KEY]: true });
     await push.register();

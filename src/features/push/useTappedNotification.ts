@@ -11,8 +11,8 @@ import { chooseFamily } from '../session/chooseFamily.ts';
 import { useSelect, useStoreDispatch } from '../store/hooks.ts';
 import type { StoreState, Thunk } from '../store/store.ts';
 import { syncNow } from '../sync/syncNow.ts';
-import { selectIsInUse } from './selectors.ts';
 import { tapHandled } from './pushSlice.ts';
+import { selectIsInUse } from './selectors.ts';
 
 /** Keeps the tab's first screen underneath, and goes back to a screen that is already open. */
 const IN_ITS_STACK = { initial: false, pop: true };
