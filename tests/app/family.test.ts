@@ -157,6 +157,17 @@ describe('members', () => {
     expect(phone.queryByText('Remove from family')).toBeNull();
   });
 
+  test("a caregiver's invite carries the chosen child and goes to the share sheet", async () => {
+    const { alex, mia, changesFor } = family;
+    const phone = await walk(alex, /^Family members/, 'Invite someone', /^Caregiver/, 'Mia');
+
+    await phone.press('Create invite link');
+    await phone.press('Share link');
+
+    expect((await changesFor(alex)).invites).toMatchObject([{ childIds: [mia.id] }]);
+    expect(phone.device.handedOver.shared[0]).toContain('https://twinporch.example/invite/');
+  });
+
   test('a revoked invite leaves the pending list', async () => {
     const { familyId, alex } = family;
     await alex.create('/invites', { familyId, role: 'coparent' });
@@ -191,6 +202,15 @@ describe('families', () => {
 
     await phone.openTab('Family');
     expect(await phone.findByText('Leo, 5')).toBeVisible();
+  });
+
+  test('a parent renames the family', async () => {
+    const phone = await walk(family.sam, /^Family settings/, /^Family name/);
+
+    await phone.type('Family name', 'Mia and Leo');
+    await phone.press('Save');
+
+    expect(await phone.findByText('Mia and Leo')).toBeVisible();
   });
 
   test('leaving the only family leads to Create family', async () => {

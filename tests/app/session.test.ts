@@ -3,6 +3,7 @@ import { act } from '@testing-library/react-native';
 import { dropRequest, failWith, loseReply } from '../../dev/standIns/network.ts';
 import { launchOn, openPhone, prepareDevice } from '../support/phone.tsx';
 import { foundFamily, gatherRiveras, tokenOf } from '../support/riveras.ts';
+import { signInOn } from '../support/signIn.ts';
 import { freshEmail, setUpWorld } from '../support/world.ts';
 
 const world = setUpWorld();
@@ -130,10 +131,7 @@ describe('an invite', () => {
     ended.quit();
 
     const phone = launchOn(ended.device);
-    await phone.type('Email', jo.email);
-    await phone.press('Send code');
-    await phone.findByText('Check your email');
-    await phone.type('6-digit code', world.codeFor(jo.email));
+    await signInOn(phone, world, jo.email);
 
     expect(await phone.findByText('Join Rivera Family')).toBeVisible();
   });
