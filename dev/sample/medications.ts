@@ -75,7 +75,7 @@ const treatMia = async (family: SampleFamily): Promise<void> => {
     maxDosesPerDay: 3,
   });
   await give(alex, ibuprofen, at(-4, '19:30'), { note: 'Earache, 101.8 °F' });
-  await give(alex, ibuprofen, at(-3, '02:15'), { note: 'Woke up crying' });
+  await give(alex, ibuprofen, at(-3, '03:15'), { note: 'Woke up crying' });
   await give(alex, ibuprofen, at(-3, '16:45'));
   await give(sam, ibuprofen, at(-1, '21:40'), { note: 'Ear hurt at bedtime' });
 };

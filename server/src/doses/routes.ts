@@ -1,6 +1,7 @@
 import { idField, instantField, LOWEST_ID, newDoseSchema } from '@twinporch/domain';
 import { z } from 'zod';
 
+import { Refusal } from '../http/refusal.ts';
 import { idParams, type Routes } from '../http/routes.ts';
 import { readHistoryPage } from './history.ts';
 import { logDose } from './logDose.ts';
@@ -14,14 +15,21 @@ const historyQuery = z.object({
 
 const ALWAYS_OPEN = { by: 'members', evenAfterTrial: true } as const;
 
+/** The message stays on the phone, beside a dose that was given and could not be saved. */
+const explainNotFound = (error: unknown): never => {
+  if (!(error instanceof Refusal) || error.code !== 'not_found') throw error;
+  throw new Refusal(404, error.code, 'This medication is no longer shared with you.');
+};
+
 export const doseRoutes: Routes = async server => {
   const { store } = server;
 
   server.post('/doses', { schema: { body: newDoseSchema } }, async ({ userId, body }, reply) => {
-    const { dose, isNew } = await store.write(
-      { userId, table: 'medications', id: body.medicationId, ...ALWAYS_OPEN },
-      writer => logDose(writer, body),
-    );
+    const { dose, isNew } = await store
+      .write({ userId, table: 'medications', id: body.medicationId, ...ALWAYS_OPEN }, writer =>
+        logDose(writer, body),
+      )
+      .catch(explainNotFound);
     return reply.code(isNew ? 201 : 200).send(dose);
   });
 

@@ -30,7 +30,7 @@ const fetchOlderDoses =
     const page = await fetchHistoryPage(network.http, scope, selectCompleteFrom(getState(), scope));
 
     await dispatch(
-      withCache(async cache => {
+      withCache(async (cache, isOnScreen) => {
         const { overview: before, doses: known } = getState().records;
         // After a reset, the page would leave a gap, or bring back a child who is out of sight.
         if (before?.family.id !== family.id || before.dosesFrom !== dosesFrom) return;
@@ -38,10 +38,10 @@ const fetchOlderDoses =
         const reached = { [scope.medicationId ?? scope.childId]: page.next ?? BEFORE_FIRST_DOSE };
         const overview = { ...before, pagedBackTo: { ...before.pagedBackTo, ...reached } };
         const doses = page.doses.map(dose => known[dose.id] ?? dose);
-        dispatch(dosesPagedIn({ doses, overview }));
         if ((await cache.readOverview())?.revision === overview.revision) {
           await cache.write({ doses, overview });
         }
+        if (isOnScreen()) dispatch(dosesPagedIn({ doses, overview }));
       }),
     );
   };

@@ -37,7 +37,7 @@ type DoseForm = SchemaForm<z.input<typeof doseEntrySchema>, z.output<typeof dose
 };
 
 export const useDoseForm = ({ medication, onSaving, onClose }: DoseFormProps): DoseForm => {
-  const { t } = useTranslation('doses');
+  const { t } = useTranslation(['doses', 'common']);
   const dispatch = useStoreDispatch();
   const now = useNow();
   const [clientId] = useState(() => nanoid());
@@ -67,7 +67,7 @@ export const useDoseForm = ({ medication, onSaving, onClose }: DoseFormProps): D
     schema: doseEntrySchema,
     initial: { amount: String(opened.doseAmount), note: '' },
     onSubmit: async typed => {
-      if (givenAtError) return showToast(givenAtError, 'error');
+      if (givenAtError) return showToast(t('common:checkFields'), 'error');
       onSaving(true);
       await send(typed).finally(() => onSaving(false));
     },

@@ -6,6 +6,7 @@ import {
   HOUR,
   slotsIn,
   toInstant,
+  warningWindow,
 } from '@twinporch/domain';
 import type { Dose, Instant, Medication } from '@twinporch/domain';
 import { useTranslation } from 'react-i18next';
@@ -33,6 +34,23 @@ export const useClashes = (
   return [...known, ...reported.filter(dose => !settled.includes(dose.clientId))];
 };
 
+/** The next slot, unless a dose then would clash too: naming it would read as calling it safe. */
+const nextClearSlot = (
+  medication: Medication,
+  doses: Dose[],
+  clashes: Dose[],
+  now: Instant,
+  zone: string,
+): Instant | null => {
+  const slots = slotsIn(medication, doses, { start: now, end: now + DAY }, now, zone);
+  const next = slots.find(slot => slot.status === 'upcoming');
+  if (!next) return null;
+  const isClear = clashes.every(
+    dose => next.at - toInstant(dose.givenAt) > warningWindow(medication),
+  );
+  return isClear ? next.at : null;
+};
+
 /** Names every clashing dose, since a confirmation covers only what was shown. */
 export const useClashWarning = (
   medication: Medication,
@@ -56,18 +74,12 @@ export const useClashWarning = (
     household: dose.household,
   });
   const { minGapHours } = medication;
-  const nextSlot = slotsIn(
-    medication,
-    [...doses, ...clashes],
-    { start: now, end: now + DAY },
-    now,
-    zone,
-  ).find(slot => slot.status === 'upcoming');
+  const nextAt = nextClearSlot(medication, doses, clashes, now, zone);
   const sentences = [
     t('warning.tooCloseText', factsOf(nearest)),
     ...others.map(dose => t('warning.alsoClose', factsOf(dose))),
     minGapHours && t('warning.gap', { gap: formatDuration(minGapHours * HOUR) }),
-    nextSlot && t('warning.nextDue', { time: timeAndDay(nextSlot.at, zone, format) }),
+    nextAt && t('warning.nextDue', { time: timeAndDay(nextAt, zone, format) }),
   ];
   return {
     key: clashes

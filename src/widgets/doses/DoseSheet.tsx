@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { markDoseInError } from '../../features/api/doses.ts';
+import { useAction } from '../../features/api/useAction.ts';
 import { useWrite } from '../../features/api/useWrite.ts';
 import { isOnlyOnThisPhone } from '../../features/doses/selectors.ts';
 import { doseTitle } from '../../features/doses/wording.ts';
@@ -16,8 +17,8 @@ import { Button } from '../../shared/ui/Button.tsx';
 import { Hint } from '../../shared/ui/Field.tsx';
 import { Notice } from '../../shared/ui/Notice.tsx';
 import { Sheet } from '../../shared/ui/Sheet.tsx';
-import { ConfirmSheet } from '../page/ConfirmSheet.tsx';
 import { useRefusalReason } from './useDoseStatus.ts';
+import { WarningButtons } from './WarningButtons.tsx';
 
 /** All that is recorded of one dose, and the way to mark it as entered in error. */
 export const DoseSheet = ({ dose, onClose }: { dose: Dose; onClose: () => void }) => {
@@ -28,6 +29,10 @@ export const DoseSheet = ({ dose, onClose }: { dose: Dose; onClose: () => void }
   const me = useSelect(selectMe);
   const refusalReason = useRefusalReason(dose);
   const [marking, setMarking] = useState(false);
+  const mark = useAction(async () => {
+    await write(http => markDoseInError(http, dose.id));
+    onClose();
+  });
 
   const momentOf = (instant: IsoInstant): string => format.moment(toInstant(instant));
   const given = { moment: momentOf(dose.givenAt), name: dose.giverName, household: dose.household };
@@ -35,13 +40,18 @@ export const DoseSheet = ({ dose, onClose }: { dose: Dose; onClose: () => void }
 
   if (marking) {
     return (
-      <ConfirmSheet
+      <Sheet
         title={t('detail.markTitle')}
         text={t('detail.markText', { dose: doseTitle(dose), moment: given.moment })}
-        confirmLabel={t('detail.markConfirm')}
-        onConfirm={() => write(http => markDoseInError(http, dose.id))}
         onClose={onClose}
-      />
+      >
+        <WarningButtons
+          confirmLabel={t('detail.markConfirm')}
+          busy={mark.busy}
+          onConfirm={mark.run}
+          onCancel={onClose}
+        />
+      </Sheet>
     );
   }
   return (

@@ -5,10 +5,10 @@ import { useLastDose } from '../../features/doses/useLastDose.ts';
 import { useTimeFormat } from '../../features/time/useTimeFormat.ts';
 import { dotted } from '../../features/translations/phrases.ts';
 
-type LastDosePhraseProps = { medication: Medication; after: string };
+type LastDosePhraseProps = { medication: Medication; after: string; withCount?: boolean };
 
 /** For a row's detail: "Mia · last given 8:05 AM by Sam · 2 in 24 hours". */
-export const LastDosePhrase = ({ medication, after }: LastDosePhraseProps) => {
+export const LastDosePhrase = ({ medication, after, withCount = true }: LastDosePhraseProps) => {
   const { t } = useTranslation('doses');
   const format = useTimeFormat();
   const last = useLastDose(medication);
@@ -18,6 +18,6 @@ export const LastDosePhrase = ({ medication, after }: LastDosePhraseProps) => {
   return dotted(
     after,
     t('slot.lastGiven', { moment, name: last.dose.giverName }),
-    last.countInDay > 0 && t('slot.inDay', { count: last.countInDay }),
+    withCount && last.countInDay > 0 && t('slot.inDay', { count: last.countInDay }),
   );
 };

@@ -31,7 +31,6 @@ const DoseForm = (props: DoseFormProps) => {
             label={t('log.amount')}
             suffix={dose.unit}
             inputMode="decimal"
-            selectTextOnFocus
           />
         }
       />

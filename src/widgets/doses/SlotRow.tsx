@@ -27,7 +27,7 @@ export const SlotRow = ({ slot: { medication, at, status }, onLog }: SlotRowProp
         status === 'upcoming' ? null : { text: t(`slot.${status}`), colour: SLOT_LOOKS[status].ink }
       }
       title={medicationTitle(medication)}
-      detail={<LastDosePhrase medication={medication} after={child} />}
+      detail={<LastDosePhrase medication={medication} after={child} withCount={canLog} />}
       control={
         canLog && (
           <Button

@@ -12,7 +12,7 @@ type WarningButtonsProps = {
   onCancel: () => void;
 };
 
-/** They ignore taps at first, so that one meant for Save neither confirms nor cancels unread. */
+/** They ignore taps at first, so one meant for the button that stood here does nothing unread. */
 export const WarningButtons = ({
   confirmLabel,
   busy,
