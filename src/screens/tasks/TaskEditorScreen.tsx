@@ -20,10 +20,10 @@ import { showToast } from '../../shared/ui/Toasts.tsx';
 import { EditorPage } from '../../widgets/page/EditorPage.tsx';
 import { TaskForm } from '../../widgets/tasks/TaskForm.tsx';
 
-const asTyped = (task: Task, zone: string): TypedTask => ({
-  ...task,
-  dueDate: dateAt(toInstant(task.dueAt), zone),
-  dueTime: timeAt(toInstant(task.dueAt), zone),
+const asTyped = ({ dueAt, ...fields }: Task, zone: string): TypedTask => ({
+  ...fields,
+  dueDate: dateAt(toInstant(dueAt), zone),
+  dueTime: timeAt(toInstant(dueAt), zone),
 });
 
 export const TaskEditorScreen = ({ route }: ScreenProps<'TaskEditor'>) => {
