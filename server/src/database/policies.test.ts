@@ -74,7 +74,7 @@ test.each([
   ['owner', 'delete from doses'],
   ['owner', 'delete from medications'],
   ['co-parent', `select app.transfer_ownership(${OWN_FAMILY}, app.user_id())`],
-  ['co-parent', 'insert into memberships select * from memberships'],
+  ['co-parent', 'insert into memberships (family_id) select id from families'],
   ['caregiver', 'insert into caregiver_children select * from caregiver_children'],
   ['caregiver', 'insert into events (id, family_id) select id, family_id from events'],
   ['caregiver', "update tasks set due_at = 'infinity'"],
