@@ -51,7 +51,8 @@ export const checkedFields = async (
 
   const { childIds, custodyParentId: parentId } = request;
   if (childIds.length > 0) await checkOwnChildren(writer, childIds, 'childIds');
-  if (parentId && parentId !== stored?.custodyParentId) await checkIsParent(writer, parentId);
+  const knownParentIds = [writer.userId, stored?.custodyParentId];
+  if (parentId && !knownParentIds.includes(parentId)) await checkIsParent(writer, parentId);
   return fields;
 };
 

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { distinct, toIso } from '@twinporch/domain';
+import { toIso } from '@twinporch/domain';
 import type { CalendarChange, Draft, FamilyEvent } from '@twinporch/domain';
-import { sql } from 'kysely';
+import { sql, type AliasedRawBuilder } from 'kysely';
 
 import { withdraw } from '../changes/deletions.ts';
 import type { Writer } from '../database/store.ts';
-import { announce } from '../live/broadcast.ts';
+import { announcement } from '../live/broadcast.ts';
 
 const stamped = ({ familyId, userId, now }: Writer, draft: Draft): FamilyEvent => ({
   ...draft,
@@ -16,6 +16,9 @@ const stamped = ({ familyId, userId, now }: Writer, draft: Draft): FamilyEvent =
   updatedAt: toIso(now),
 });
 
+const newsOf = ({ familyId, childIds }: FamilyEvent): AliasedRawBuilder<void, 'news'> =>
+  announcement(familyId, 'event.changed', { childIds }).as('news');
+
 const insertEvent = async ({ db, vault, revision }: Writer, event: FamilyEvent): Promise<void> => {
   const { title, location, notes, childIds, start, end, ...columns } = event;
   const sealed = vault.seal(event.id, { title, location, notes });
@@ -23,17 +26,20 @@ const insertEvent = async ({ db, vault, revision }: Writer, event: FamilyEvent):
 
   await db
     .with('event', query => query.insertInto('events').values(row))
-    .insertInto('eventChildren')
-    .columns(['familyId', 'eventId', 'childId'])
-    .expression(sql`select ${event.familyId}, ${event.id}, unnest(${childIds}::uuid[])`)
+    .with('links', query =>
+      query
+        .insertInto('eventChildren')
+        .columns(['familyId', 'eventId', 'childId'])
+        .expression(sql`select ${event.familyId}, ${event.id}, unnest(${childIds}::uuid[])`),
+    )
+    .selectNoFrom(newsOf(event))
     .execute();
 };
 
-const removeEvents = async (writer: Writer, events: FamilyEvent[]): Promise<void> => {
-  for (const { id, childIds } of events) {
-    await writer.db.deleteFrom('events').where('id', '=', id).execute();
-    await withdraw(writer, { kind: 'events', id }, { childIds });
-  }
+const removeEvent = async (writer: Writer, event: FamilyEvent): Promise<void> => {
+  const { id, childIds } = event;
+  await writer.db.deleteFrom('events').where('id', '=', id).returning(newsOf(event)).execute();
+  await withdraw(writer, { kind: 'events', id }, { childIds });
 };
 
 /** Gives the events that the change placed. An edited event is written anew under its id. */
@@ -44,10 +50,7 @@ export const saveChange = async (
   const placed = change.placed.map(draft => stamped(writer, draft));
   const remains = change.remains.map(draft => stamped(writer, draft));
 
-  await removeEvents(writer, change.replaced);
+  for (const event of change.replaced) await removeEvent(writer, event);
   for (const event of [...remains, ...placed]) await insertEvent(writer, event);
-
-  const childIds = distinct([...change.replaced, ...placed].flatMap(event => event.childIds));
-  await announce(writer, 'event.changed', { childIds });
   return placed;
 };

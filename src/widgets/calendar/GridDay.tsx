@@ -1,4 +1,4 @@
-import type { CalendarDay, Lane, PlainDate } from '@twinporch/domain';
+import { distinct, type CalendarDay, type Lane, type PlainDate } from '@twinporch/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,22 +19,22 @@ type GridDayProps = {
   onSelect?: (date: PlainDate) => void;
 };
 
-/** Who has the night, for each stripe. */
+/** Who has the night: the last stripe's parent at the foot, and the first's above if it differs. */
 const Initials = ({ lanes, onInk }: { lanes: Lane[]; onInk: boolean }) => {
   const names = useNames();
+  const parentIds = distinct([lanes.at(-1), lanes[0]].map(lane => lane?.parentIds.at(-1) ?? null));
   return (
     <View style={[styles.initials, onInk && styles.initialsOnInk]}>
-      {lanes.map(({ childIds, parentIds }) => {
-        const parentId = parentIds.at(-1) ?? null;
-        const color = onInk ? colours.white : names.swatch(parentId).text;
-        return (
-          <View key={childIds[0]} style={styles.stripe}>
-            <Text weight="semibold" allowFontScaling={false} style={[styles.initial, { color }]}>
-              {parentId && names.initial(parentId)}
-            </Text>
-          </View>
-        );
-      })}
+      {parentIds.map(parentId => (
+        <Text
+          key={String(parentId)}
+          weight="semibold"
+          allowFontScaling={false}
+          style={[styles.initial, { color: onInk ? colours.white : names.swatch(parentId).text }]}
+        >
+          {parentId && names.initial(parentId)}
+        </Text>
+      ))}
     </View>
   );
 };
@@ -85,8 +85,16 @@ const styles = StyleSheet.create({
   filled: { backgroundColor: colours.ink },
   dots: { height: 4, marginTop: 3, flexDirection: 'row', gap: 2 },
   dot: { width: 4, height: 4, borderRadius: 2 },
-  initials: { position: 'absolute', top: 2, bottom: 3, width: sizes.touch, paddingRight: 3 },
-  initialsOnInk: { bottom: 7, paddingRight: 4 },
-  stripe: { flex: 1, alignItems: 'flex-end', justifyContent: 'flex-end' },
+  initials: {
+    position: 'absolute',
+    top: 1,
+    bottom: 3,
+    width: sizes.touch,
+    flexDirection: 'column-reverse',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    paddingRight: 4,
+  },
+  initialsOnInk: { top: 2, bottom: 5, paddingRight: 7 },
   initial: { fontSize: 10, lineHeight: 12 },
 });

@@ -51,12 +51,7 @@ export const MonthView = ({
             />
           )}
         />
-        {!isEmpty && (
-          <NightsLegend
-            counts={countNights(daysOfMonth, childIds)}
-            onOpenSchedule={onOpenSchedule}
-          />
-        )}
+        <NightsLegend counts={countNights(daysOfMonth, childIds)} onOpenSchedule={onOpenSchedule} />
       </View>
       {!loaded && <LoadingRows label={t('loading')} count={2} />}
       {loaded && isEmpty && <EmptyCalendar onOpenSchedule={onOpenSchedule} />}

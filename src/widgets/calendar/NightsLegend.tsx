@@ -48,7 +48,9 @@ export const NightsLegend = ({ counts, onOpenSchedule }: NightsLegendProps) => {
               <Text weight="medium" numberOfLines={1} style={styles.name}>
                 {name}
               </Text>
-              <Text colour="secondary">{nights}</Text>
+              <Text colour="secondary" style={styles.nights}>
+                {nights}
+              </Text>
             </View>
           ))}
         </View>
@@ -98,4 +100,5 @@ const styles = StyleSheet.create({
   },
   share: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 5 },
   name: { flexShrink: 1 },
+  nights: { flexShrink: 0 },
 });

@@ -1,13 +1,13 @@
 import { custodyTitle, DAY, distinct, EVENT_TYPES, timesLasting } from '@twinporch/domain';
 import type { EventForm, EventType } from '@twinporch/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { EventEditor } from '../../features/calendar/useEventEditor.ts';
 import { selectChildren, selectMe, selectParents } from '../../features/records/selectors.ts';
 import { useNames } from '../../features/records/useNames.ts';
 import { useSelect } from '../../features/store/hooks.ts';
 import { RadioChips } from '../../shared/ui/Chips.tsx';
-import { Columns } from '../../shared/ui/Columns.tsx';
 import { Field } from '../../shared/ui/Field.tsx';
 import { FormSection } from '../../shared/ui/Section.tsx';
 import { FormCheckChips, FormText } from '../fields/FormFields.tsx';
@@ -54,24 +54,34 @@ export const WhatSection = ({ editor, isNew }: { editor: EventEditor; isNew: boo
       />
       <FormText control={form.control} name="title" label={t('editor.title')} />
       {(children.length > 0 || values.type === 'custody') && (
-        <Columns>
-          <FormCheckChips
-            control={form.control}
-            name="childIds"
-            label={t('children')}
-            choices={children.map(child => ({ value: child.id, label: child.name }))}
-          />
+        <View style={styles.people}>
+          <View style={styles.column}>
+            <FormCheckChips
+              control={form.control}
+              name="childIds"
+              label={t('children')}
+              choices={children.map(child => ({ value: child.id, label: child.name }))}
+            />
+          </View>
           {values.type === 'custody' && (
-            <Field label={t('editor.with')} error={errors.custodyParentId?.message}>
-              <RadioChips
-                choices={parentIds.map(value => ({ value, label: names.person(value) }))}
-                value={values.custodyParentId}
-                onChange={parentId => change(withParent(parentId))}
-              />
-            </Field>
+            <View style={styles.column}>
+              <Field label={t('editor.with')} error={errors.custodyParentId?.message}>
+                <RadioChips
+                  choices={parentIds.map(value => ({ value, label: names.person(value) }))}
+                  value={values.custodyParentId}
+                  onChange={parentId => change(withParent(parentId))}
+                />
+              </Field>
+            </View>
           )}
-        </Columns>
+        </View>
       )}
     </FormSection>
   );
 };
+
+const styles = StyleSheet.create({
+  // Side by side while the names fit on one line.
+  people: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 24, rowGap: 12 },
+  column: { flexGrow: 1, maxWidth: '100%' },
+});
