@@ -34,11 +34,9 @@ const server = await startLocalServer({
   PORT,
 }).catch(stopWith('Cannot start the server', 'DATABASE_URL and PORT say where it runs.'));
 await addSampleFamily(server);
-await startPreview({
-  port: Number(PREVIEW_PORT),
-  serverUrl: server.listeningOrigin,
-  inbox,
-}).catch(stopWith('Cannot start the preview', 'Set PREVIEW_PORT to a free port.'));
+await startPreview({ port: Number(PREVIEW_PORT), server, inbox }).catch(
+  stopWith('Cannot start the preview', 'Set PREVIEW_PORT to a free port.'),
+);
 
 console.log(`
 Twinporch is running. Ctrl-C stops it.

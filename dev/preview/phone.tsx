@@ -1,13 +1,11 @@
+import './phoneManners.ts';
+
 import { createRoot } from 'react-dom/client';
-import { TextInput } from 'react-native';
 
 import { App } from '../../src/app/App.tsx';
 import { systemClock } from '../../src/shared/device/systemClock.ts';
 import { createFakeDevice } from '../standIns/device.ts';
 import { Panel } from './Panel.tsx';
-
-// The bottom sheet's input asks for this on blur, and react-native-web lacks it.
-Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
 const { timeZone, hour12 } = Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
 

@@ -1,9 +1,11 @@
 import { fileURLToPath } from 'node:url';
 
 import { transformAsync } from '@babel/core';
+import type { FastifyInstance } from 'fastify';
 import { createServer, type Plugin, type ViteDevServer } from 'vite';
 
 import type { Inbox } from '../server/inbox.ts';
+import { panelRoutes } from './panelRoutes.ts';
 
 const here = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
 
@@ -28,19 +30,12 @@ const worklets = (): Plugin => ({
   },
 });
 
-const serveInbox = (inbox: Inbox): Plugin => ({
-  name: 'inbox',
-  configureServer: ({ middlewares }) => {
-    middlewares.use('/inbox.json', (_, response) => response.end(JSON.stringify(inbox.emails)));
-  },
-});
-
-type PreviewOptions = { port: number; serverUrl: string; inbox: Inbox };
+type PreviewOptions = { port: number; server: FastifyInstance; inbox: Inbox };
 
 /** Serves the app to a browser through react-native-web, with the API under /api. */
 export const startPreview = async ({
   port,
-  serverUrl,
+  server,
   inbox,
 }: PreviewOptions): Promise<ViteDevServer> => {
   const vite = await createServer({
@@ -49,7 +44,7 @@ export const startPreview = async ({
     cacheDir: here('../../node_modules/.vite'),
     publicDir: here('../../assets'),
     logLevel: 'warn',
-    plugins: [worklets(), serveInbox(inbox)],
+    plugins: [worklets(), panelRoutes(server, inbox)],
     define: { __DEV__: 'true', global: 'globalThis' },
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
     optimizeDeps: {
@@ -63,7 +58,11 @@ export const startPreview = async ({
       port,
       strictPort: true,
       proxy: {
-        '/api/': { target: serverUrl, ws: true, rewrite: path => path.slice('/api'.length) },
+        '/api/': {
+          target: server.listeningOrigin,
+          ws: true,
+          rewrite: path => path.slice('/api'.length),
+        },
       },
     },
   });

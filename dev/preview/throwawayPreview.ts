@@ -34,7 +34,7 @@ export const startThrowawayPreview = async (
     { DATABASE_URL: databaseUrl, SMTP_URL: inbox.url },
     { clock },
   );
-  const vite = await startPreview({ port: 0, serverUrl: server.listeningOrigin, inbox });
+  const vite = await startPreview({ port: 0, server, inbox });
   const complaints: string[] = [];
 
   const openPhone: ThrowawayPreview['openPhone'] = async options => {
