@@ -2,7 +2,6 @@ import type { ChangeType, LiveMessage } from '@twinporch/domain';
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Database } from '../database/connect.ts';
-import type { Writer } from '../database/store.ts';
 
 export const CHANNEL = 'twinporch';
 
@@ -34,7 +33,7 @@ export const announcement = (
 
 /** Once the write commits, prompts the phones of the audience to ask for changes. */
 export const announce = async (
-  { db, familyId }: Pick<Writer, 'db' | 'familyId'>,
+  { db, familyId }: { db: Database; familyId: string },
   type: ChangeType,
   audience?: WideAudience,
 ): Promise<void> => {
