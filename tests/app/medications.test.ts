@@ -1,5 +1,5 @@
 import { addMedication, doseOf } from '../support/doses.ts';
-import { openPhone } from '../support/phone.tsx';
+import { launchOn, openPhone, prepareDevice } from '../support/phone.tsx';
 import { gatherRiveras } from '../support/riveras.ts';
 import { at } from '../support/time.ts';
 import { setUpWorld } from '../support/world.ts';
@@ -81,6 +81,20 @@ test('a dose given at 08:10 and entered at 14:00 turns its slot from missed to g
 
   expect(await phone.findByText('Given')).toBeVisible();
   expect(phone.getByText('Last given 8:10 AM by Sam')).toBeVisible();
+});
+
+test('a return to the app catches up, although the socket is silent', async () => {
+  const { alex, sam, medication } = await treatMia();
+  const device = await prepareDevice(world, alex);
+  device.network.openSocket = () => ({ close: () => {} });
+  const phone = launchOn(device);
+  await phone.openTab('Medications');
+  device.setAppState('background');
+  await sam.create('/doses', doseOf(medication, '08:10'));
+
+  device.setAppState('active');
+
+  expect(await phone.findByText('Given')).toBeVisible();
 });
 
 test('a dose marked in error stays in history, and its slot is due again', async () => {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idField, instantField, typedText } from '../fields.ts';
 import { isParent, type Member } from '../people/member.ts';
-import type { IsoInstant } from '../time/instants.ts';
+import { toIso, type Instant, type IsoInstant } from '../time/instants.ts';
 import { amountField } from './amount.ts';
 import { medicationNameField, unitField, type DoseUnit } from './medication.ts';
 
@@ -56,6 +56,12 @@ export type Dose = {
 };
 
 export const doseCounts = (dose: Dose): boolean => !dose.errorAt;
+
+/** The doses that count, both ends included. It compares text, so years of doses cost little. */
+export const dosesBetween = (doses: readonly Dose[], first: Instant, last: Instant): Dose[] => {
+  const [from, to] = [toIso(first), toIso(last)];
+  return doses.filter(dose => dose.givenAt >= from && dose.givenAt <= to && doseCounts(dose));
+};
 
 export const mayMarkInError = (member: Pick<Member, 'userId' | 'role'>, dose: Dose): boolean =>
   isParent(member.role) || member.userId === dose.givenBy;

@@ -11,7 +11,7 @@ export const DOSE_UNITS = ['mg', 'ml', 'tablet', 'drop', 'puff', 'other'] as con
 export type DoseUnit = (typeof DOSE_UNITS)[number];
 
 export const MAX_TIMES_A_DAY = 24;
-export const MAX_GAP_HOURS = 7 * 24;
+const MAX_GAP_HOURS = 7 * 24;
 
 const NOT_A_GAP = `Enter 1 to ${MAX_GAP_HOURS} hours`;
 const NOT_A_COUNT = `Enter 1 to ${MAX_TIMES_A_DAY} doses`;
@@ -62,7 +62,7 @@ export type MedicationFields = z.output<typeof medicationSchema>;
 /** The times of each day from `startDate` to `endDate`, both included. */
 export type DoseSchedule = { times: WallTime[]; startDate: PlainDate; endDate: PlainDate | null };
 
-export type FormerSchedule = DoseSchedule & { from: IsoInstant | null; until: IsoInstant };
+type FormerSchedule = DoseSchedule & { from: IsoInstant | null; until: IsoInstant };
 
 export type Medication = MedicationFields & {
   id: string;

@@ -1,7 +1,7 @@
 import { sortedBy } from '../lists.ts';
 import { HOUR, MINUTE, toInstant, type Instant, type Span } from '../time/instants.ts';
 import { dateAt, instantAt } from '../time/zones.ts';
-import { doseCounts, type Dose } from './dose.ts';
+import { dosesBetween, type Dose } from './dose.ts';
 import type { Medication } from './medication.ts';
 import { scheduledInstants, scheduleOf } from './schedule.ts';
 
@@ -67,8 +67,8 @@ export const slotsIn = (
   const around = { start: span.start - 2 * SLOT_REACH, end: span.end + 2 * SLOT_REACH };
   const planned = plannedSlots(medication, around, zone);
   const filled = new Set(
-    doses
-      .filter(dose => dose.medicationId === medication.id && doseCounts(dose))
+    dosesBetween(doses, around.start, around.end)
+      .filter(dose => dose.medicationId === medication.id)
       .map(dose => slotFilledAt(toInstant(dose.givenAt), planned)),
   );
 

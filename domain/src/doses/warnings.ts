@@ -1,6 +1,6 @@
 import { sortedBy } from '../lists.ts';
-import { DAY, HOUR, toInstant, type Instant } from '../time/instants.ts';
-import { doseCounts, type Dose } from './dose.ts';
+import { DAY, HOUR, toInstant, toIso, type Instant } from '../time/instants.ts';
+import { doseCounts, dosesBetween, latestDoses, type Dose } from './dose.ts';
 import { newestFirst } from './history.ts';
 import { namesakesOf, type Medication } from './medication.ts';
 
@@ -33,8 +33,8 @@ export const dosesTooClose = (
   const distanceTo = (dose: Dose): number => Math.abs(toInstant(dose.givenAt) - givenAt);
   const tooClose = namesakesOf(medication, medications).flatMap(namesake => {
     const reach = Math.max(warningWindow(medication), warningWindow(namesake));
-    return doses.filter(
-      dose => dose.medicationId === namesake.id && doseCounts(dose) && distanceTo(dose) <= reach,
+    return dosesBetween(doses, givenAt - reach, givenAt + reach).filter(
+      dose => dose.medicationId === namesake.id,
     );
   });
   return sortedBy(tooClose, distanceTo);
@@ -42,20 +42,20 @@ export const dosesTooClose = (
 
 /** With one more dose at `givenAt`, the most doses that any 24 hours around it would hold. */
 export const dosesInBusiestDay = (doses: readonly Dose[], givenAt: Instant): number => {
-  const nearby = [...doses.filter(doseCounts).map(dose => toInstant(dose.givenAt)), givenAt].filter(
-    instant => Math.abs(instant - givenAt) < DAY,
-  );
+  const others = dosesBetween(doses, givenAt - DAY, givenAt + DAY);
+  const nearby = [...others.map(dose => toInstant(dose.givenAt)), givenAt];
   const countFrom = (start: Instant): number =>
     nearby.filter(instant => instant >= start && instant < start + DAY).length;
-  return Math.max(...nearby.filter(start => start <= givenAt).map(countFrom));
+  const starts = nearby.filter(start => start <= givenAt && start > givenAt - DAY);
+  return Math.max(...starts.map(countFrom));
 };
 
 export type LastDose = { dose: Dose; countInDay: number };
 
 /** A dose stamped a little ahead of this clock was still given, so nothing is too late to count. */
 export const lastDoseOf = (doses: readonly Dose[], now: Instant): LastDose | null => {
-  const counted = newestFirst(doses.filter(doseCounts));
-  const [dose] = counted;
-  const countInDay = counted.filter(({ givenAt }) => now - toInstant(givenAt) < DAY).length;
-  return dose ? { dose, countInDay } : null;
+  const [latest] = newestFirst(latestDoses(doses));
+  const dayAgo = toIso(now - DAY);
+  const countInDay = doses.filter(dose => doseCounts(dose) && dose.givenAt > dayAgo).length;
+  return latest ? { dose: latest, countInDay } : null;
 };

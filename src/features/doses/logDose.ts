@@ -55,13 +55,11 @@ export const logDose =
     try {
       const saved = await postDose(network.http, dose);
       dispatch(showEntry({ ...entry, kind: 'dose', dose: saved, progress: 'delivered' }));
-      dispatch(syncNow());
       return { kind: 'saved' };
     } catch (error) {
       const refusal = finalRefusalIn<{ doses?: Dose[] }>(error);
       if (refusal) {
         if (isOnDisk) await dispatch(removeEntry(entry));
-        dispatch(syncNow());
         if (refusal.doses) return { kind: 'tooClose', doses: refusal.doses };
         throw error;
       }
@@ -69,5 +67,7 @@ export const logDose =
       dispatch(showEntry(entry));
       if (getState().session.token) dispatch(serverMissed());
       return { kind: 'queued' };
+    } finally {
+      dispatch(syncNow());
     }
   };

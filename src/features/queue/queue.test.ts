@@ -47,6 +47,7 @@ const treatLeo = async () => {
 const logOffline = async (phone, medication) => {
   phone.network.setAirplaneMode(true);
   await phone.log(medication);
+  await phone.sync();
   phone.network.setAirplaneMode(false);
 };
 

@@ -14,7 +14,7 @@ type LiveLinkOptions = {
   onSessionEnded: () => void;
 };
 
-export type LiveLink = { reconnect: () => void; close: () => void };
+type LiveLink = { reconnect: () => void; close: () => void };
 
 /** Keeps a socket to `/live` open, and replaces one that closes or stops answering. */
 export const openLiveLink = (options: LiveLinkOptions): LiveLink => {
