@@ -41,6 +41,7 @@ export const DoseSheet = ({ dose, onClose }: { dose: Dose; onClose: () => void }
   if (marking) {
     return (
       <Sheet
+        key="marking"
         title={t('detail.markTitle')}
         text={t('detail.markText', { dose: doseTitle(dose), moment: given.moment })}
         onClose={onClose}
