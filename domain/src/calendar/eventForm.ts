@@ -10,7 +10,7 @@ import { dayOf, seriesOf, wallSpanOn, type WallSpan } from './series.ts';
 import { timingFrom } from './timing.ts';
 
 /** When an occurrence is, as the family's clock and calendar read. An all-day end is inclusive. */
-export type FormTimes = {
+type FormTimes = {
   startDate: PlainDate;
   startTime: WallTime;
   endDate: PlainDate;

@@ -17,7 +17,6 @@ import type {
   Reach,
 } from '@twinporch/domain';
 
-import { checkOwnChildren } from '../children/checks.ts';
 import type { Writer } from '../database/store.ts';
 import { invalid, notFound } from '../http/refusal.ts';
 import { overlapRefusal } from './overlapRefusal.ts';
@@ -49,8 +48,7 @@ export const checkedFields = async (
   const [fault] = eventFaults(fields, writer.timezone);
   if (fault) throw invalid(fault.field, fault.message);
 
-  const { childIds, custodyParentId: parentId } = request;
-  if (childIds.length > 0) await checkOwnChildren(writer, childIds, 'childIds');
+  const parentId = request.custodyParentId;
   const knownParentIds = [writer.userId, stored?.custodyParentId];
   if (parentId && !knownParentIds.includes(parentId)) await checkIsParent(writer, parentId);
   return fields;

@@ -3,9 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { toIso } from '@twinporch/domain';
 import type { CalendarChange, Draft, FamilyEvent } from '@twinporch/domain';
 import { sql, type AliasedRawBuilder } from 'kysely';
+import pg from 'pg';
 
 import { withdraw } from '../changes/deletions.ts';
 import type { Writer } from '../database/store.ts';
+import { invalid } from '../http/refusal.ts';
 import { announcement } from '../live/broadcast.ts';
 
 const stamped = ({ familyId, userId, now }: Writer, draft: Draft): FamilyEvent => ({
@@ -18,6 +20,12 @@ const stamped = ({ familyId, userId, now }: Writer, draft: Draft): FamilyEvent =
 
 const newsOf = ({ familyId, childIds }: FamilyEvent): AliasedRawBuilder<void, 'news'> =>
   announcement(familyId, 'event.changed', { childIds }).as('news');
+
+const explainForeignChild = (error: unknown): never => {
+  const isForeign =
+    error instanceof pg.DatabaseError && error.constraint === 'event_child_in_family';
+  throw isForeign ? invalid('childIds', 'Choose a child of this family') : error;
+};
 
 const insertEvent = async ({ db, vault, revision }: Writer, event: FamilyEvent): Promise<void> => {
   const { title, location, notes, childIds, start, end, ...columns } = event;
@@ -33,7 +41,8 @@ const insertEvent = async ({ db, vault, revision }: Writer, event: FamilyEvent):
         .expression(sql`select ${event.familyId}, ${event.id}, unnest(${childIds}::uuid[])`),
     )
     .selectNoFrom(newsOf(event))
-    .execute();
+    .execute()
+    .catch(explainForeignChild);
 };
 
 const removeEvent = async (writer: Writer, event: FamilyEvent): Promise<void> => {

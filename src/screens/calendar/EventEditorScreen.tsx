@@ -30,6 +30,7 @@ export const EventEditorScreen = ({ route: { params } }: ScreenProps<'EventEdito
   const editor = useEventEditor(params);
   const { values, meanwhile } = editor;
   const { control } = editor.form;
+  const optional = { control, placeholder: t('common:optional') };
   const purpose = purposeOf(params);
   const offsets = sortedBy(
     distinct([...USUAL_OFFSETS_MIN, ...values.reminderOffsetsMin]),
@@ -55,19 +56,8 @@ export const EventEditorScreen = ({ route: { params } }: ScreenProps<'EventEdito
       <WhenSection editor={editor} />
       {purpose !== 'this' && !values.isSwap && <RepeatSection editor={editor} />}
       <FormSection>
-        <FormText
-          control={control}
-          name="location"
-          label={t('editor.location')}
-          placeholder={t('common:optional')}
-        />
-        <FormText
-          control={control}
-          name="notes"
-          label={t('editor.notes')}
-          placeholder={t('common:optional')}
-          multiline
-        />
+        <FormText {...optional} name="location" label={t('editor.location')} />
+        <FormText {...optional} name="notes" label={t('editor.notes')} multiline />
       </FormSection>
       <FormSection>
         <FormCheckChips

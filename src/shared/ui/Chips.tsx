@@ -72,9 +72,13 @@ export const CheckChips = <Value,>({
   onChange,
   oneLine,
 }: ChipsProps<Value, Value[]>) => {
+  // A choice can vanish while it is checked, and would then have no chip to uncheck it by.
+  const offered = value.filter(picked => choices.some(choice => choice.value === picked));
   const flip = (flipped: Value): void =>
     onChange(
-      value.includes(flipped) ? value.filter(other => other !== flipped) : [...value, flipped],
+      offered.includes(flipped)
+        ? offered.filter(other => other !== flipped)
+        : [...offered, flipped],
     );
   return (
     <Lines oneLine={oneLine}>

@@ -36,7 +36,8 @@ create table event_children (
   child_id uuid not null,
   primary key (event_id, child_id),
   foreign key (family_id, event_id) references events (family_id, id) on delete cascade,
-  foreign key (family_id, child_id) references children (family_id, id) on delete cascade
+  constraint event_child_in_family
+    foreign key (family_id, child_id) references children (family_id, id) on delete cascade
 );
 create index on event_children (child_id);
 
