@@ -1,9 +1,9 @@
-import { once } from 'node:events';
-
 import type { FastifyInstance } from 'fastify';
 
 import { buildServer, type Services } from './app.ts';
+import { checkKeys } from './database/checkKeys.ts';
 import { migrate } from './database/migrate.ts';
+import { resetPhonesIfRestored } from './database/restore.ts';
 import { startReminders } from './notifications/worker.ts';
 import type { Settings } from './settings.ts';
 
@@ -14,6 +14,8 @@ export const startServer = async (
 ): Promise<FastifyInstance> => {
   await migrate(settings.DATABASE_URL);
   const server = await buildServer(settings, services);
+  await checkKeys(server.database, server.vault);
+  await resetPhonesIfRestored(server.database);
   await server.listen({ host: settings.HOST, port: settings.PORT });
   return server;
 };
@@ -21,7 +23,8 @@ export const startServer = async (
 /** Sends reminders until SIGTERM or SIGINT. Then finishes those under way and closes the server. */
 export const remindUntilStopped = async (server: FastifyInstance): Promise<void> => {
   const stopReminders = startReminders(server);
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  // The listeners stay: under npm a signal can come twice, and one without a listener kills.
+  await new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   await stopReminders();
   await server.close();
 };

@@ -2,6 +2,7 @@ import { runMigrations } from 'graphile-worker';
 import { Migrator, sql, type Migration } from 'kysely';
 
 import { connect, type Database } from './connect.ts';
+import { setUpMemberRole } from './memberRole.ts';
 import { MIGRATIONS } from './migrations/index.ts';
 
 const toMigration = (statements: string): Migration => ({
@@ -19,10 +20,13 @@ const checkReachable = async (database: Database): Promise<void> => {
   });
 };
 
-const migrateJobQueue = (database: Database, url: string): Promise<void> =>
+const oneProcessAtATime = (
+  database: Database,
+  step: (db: Database) => Promise<void>,
+): Promise<void> =>
   database.transaction().execute(async db => {
-    await sql`select pg_advisory_xact_lock(hashtext('twinporch job queue'))`.execute(db);
-    await runMigrations({ connectionString: url });
+    await sql`select pg_advisory_xact_lock(hashtext('twinporch start'))`.execute(db);
+    await step(db);
   });
 
 /** Safe to run from several processes at once: each step holds a lock. */
@@ -30,10 +34,11 @@ export const migrate = async (url: string): Promise<void> => {
   const database = connect(url, console.error);
   try {
     await checkReachable(database);
-    await migrateJobQueue(database, url);
+    await oneProcessAtATime(database, () => runMigrations({ connectionString: url }));
     const migrator = new Migrator({ db: database.withoutPlugins(), provider: { getMigrations } });
     const { error } = await migrator.migrateToLatest();
     if (error) throw error;
+    await oneProcessAtATime(database, setUpMemberRole);
   } finally {
     await database.destroy();
   }

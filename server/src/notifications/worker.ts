@@ -5,6 +5,7 @@ import { Logger, run, type RunnerOptions } from 'graphile-worker';
 import { sql } from 'kysely';
 
 import type { Database } from '../database/connect.ts';
+import { resetPhonesIfRestored } from '../database/restore.ts';
 import { deliver } from './deliver.ts';
 import type { Delivery } from './deliveries.ts';
 import { sweep } from './sweep.ts';
@@ -38,8 +39,10 @@ export const workerOptions = (server: FastifyInstance): RunnerOptions => ({
   taskList: {
     deliver: delivery => deliver(server, delivery),
     releaseAbandonedJobs: () => releaseAbandonedJobs(server.database),
+    // A standby can take the database's place while the server runs.
+    resetPhonesIfRestored: () => resetPhonesIfRestored(server.database),
   },
-  crontab: '* * * * * releaseAbandonedJobs',
+  crontab: '* * * * * releaseAbandonedJobs\n* * * * * resetPhonesIfRestored',
   // Only in batches is a job's outcome stored before the worker says that it has stopped.
   preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   logger: new Logger(() => (level, message) => {

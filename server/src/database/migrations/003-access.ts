@@ -1,20 +1,5 @@
-const roleAndHelpers = `
--- Roles belong to the whole PostgreSQL server, so another database may have made this one.
-do $$ begin
-  if not exists (select from pg_roles where rolname = 'twinporch_member') then
-    create role twinporch_member nologin;
-  end if;
-exception when duplicate_object or unique_violation then null;
-end $$;
-
-do $$ begin
-  set local role twinporch_member;
-  reset role;
-exception when insufficient_privilege then grant twinporch_member to current_user;
-end $$;
-
+const helpers = `
 create schema app;
-grant usage on schema app to twinporch_member;
 
 create function app.user_id() returns uuid language sql stable
   return nullif(current_setting('app.user_id', true), '')::uuid;
@@ -44,9 +29,7 @@ end $$;
 
 // Policies say "= any(array(select helper()))" so that a helper runs once a query, not once a row.
 const policies = `
--- No member may write the entitlement: the server sets it once the store has vouched for a receipt.
 alter table families enable row level security;
-grant select, update (sealed), delete on families to twinporch_member;
 create policy members_read on families for select
   using (id = any(array(select app.member_families())));
 create policy parents_rename on families for update
@@ -55,14 +38,12 @@ create policy owner_deletes on families for delete
   using (id = any(array(select app.owned_families())));
 
 alter table profiles enable row level security;
-grant select, update (colour, revision, sealed) on profiles to twinporch_member;
 create policy members_read on profiles for select
   using (family_id = any(array(select app.member_families())));
 create policy members_edit_their_own on profiles for update
   using (user_id = app.user_id() and family_id = any(array(select app.member_families())));
 
 alter table memberships enable row level security;
-grant select, update (role), delete on memberships to twinporch_member;
 create policy members_read on memberships for select
   using (family_id = any(array(select app.member_families())));
 create policy owner_sets_roles on memberships for update
@@ -73,27 +54,23 @@ create policy owner_removes_or_member_leaves on memberships for delete using (
 );
 
 alter table users enable row level security;
-grant select on users to twinporch_member;
 create policy parents_read on users for select using (id = any(array(
   select user_id from memberships where family_id = any(array(select app.parent_families()))
 )));
 
 alter table children enable row level security;
-grant select, insert, update, delete on children to twinporch_member;
 create policy parents_manage on children
   using (family_id = any(array(select app.parent_families())));
 create policy caregivers_read on children for select
   using (id = any(array(select app.assigned_children())));
 
 alter table caregiver_children enable row level security;
-grant select, insert, delete on caregiver_children to twinporch_member;
 create policy parents_manage on caregiver_children
   using (family_id = any(array(select app.parent_families())));
 create policy caregivers_read on caregiver_children for select
   using (child_id = any(array(select app.assigned_children())));
 
 alter table invites enable row level security;
-grant select, insert, update (status, revision) on invites to twinporch_member;
 create policy parents_read on invites for select
   using (family_id = any(array(select app.parent_families())));
 create policy parents_invite on invites for insert
@@ -153,4 +130,4 @@ begin
 end $$;
 `;
 
-export const access = roleAndHelpers + policies + changesOfAccess;
+export const access = helpers + policies + changesOfAccess;

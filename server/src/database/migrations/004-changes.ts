@@ -11,7 +11,6 @@ create table deletions (
 create index on deletions (family_id, revision);
 
 alter table deletions enable row level security;
-grant select, insert on deletions to twinporch_member;
 create policy parents_manage on deletions
   using (family_id = any(array(select app.parent_families())));
 create policy caregivers_read on deletions for select using (

@@ -42,14 +42,12 @@ create table event_children (
 create index on event_children (child_id);
 
 alter table event_children enable row level security;
-grant select, insert, delete on event_children to twinporch_member;
 create policy parents_manage on event_children
   using (family_id = any(array(select app.parent_families())));
 create policy caregivers_read on event_children for select
   using (child_id = any(array(select app.assigned_children())));
 
 alter table events enable row level security;
-grant select, insert, update, delete on events to twinporch_member;
 create policy parents_manage on events
   using (family_id = any(array(select app.parent_families())));
 create policy caregivers_read on events for select

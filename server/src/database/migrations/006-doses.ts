@@ -18,7 +18,6 @@ create index on medications (family_id, revision);
 create index on medications (medicine_id);
 
 alter table medications enable row level security;
-grant select, insert, update on medications to twinporch_member;
 create policy parents_manage on medications using (${IS_PARENT});
 create policy caregivers_read on medications for select using (${CARES_FOR_CHILD});
 
@@ -47,7 +46,6 @@ create index on doses (medication_id, given_at, id);
 create index on doses (child_id, given_at, id);
 
 alter table doses enable row level security;
-grant select, insert, update (error_by, error_at, revision) on doses to twinporch_member;
 create policy members_read on doses for select using (${IS_PARENT} or ${CARES_FOR_CHILD});
 create policy members_log_their_own on doses for insert with check (
   given_by = app.user_id() and error_by is null and (${IS_PARENT} or ${CARES_FOR_CHILD})

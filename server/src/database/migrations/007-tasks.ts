@@ -27,7 +27,6 @@ create index on tasks (family_id, revision);
 create index on tasks (family_id, due_at) where status = 'open';
 
 alter table tasks enable row level security;
-grant select, insert, update, delete on tasks to twinporch_member;
 create policy parents_manage on tasks
   using (family_id = any(array(select app.parent_families())));
 create policy assignees_read on tasks for select using (${IS_OWN_TASK});
@@ -61,7 +60,6 @@ create table task_status_changes (
 );
 
 alter table task_status_changes enable row level security;
-grant insert on task_status_changes to twinporch_member;
 create policy readers_of_the_task_add on task_status_changes for insert
   with check (exists (select from tasks where id = task_id));
 `;

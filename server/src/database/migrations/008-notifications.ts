@@ -9,7 +9,6 @@ create table notification_prefs (
 );
 
 alter table notification_prefs enable row level security;
-grant select, insert, update on notification_prefs to twinporch_member;
 create policy own_prefs on notification_prefs using (user_id = app.user_id());
 
 -- A registration belongs to a session, so signing out ends it.

@@ -7,8 +7,12 @@ import { doses } from './006-doses.ts';
 import { tasks } from './007-tasks.ts';
 import { notifications } from './008-notifications.ts';
 import { reminders } from './009-reminders.ts';
+import { restores } from './010-restores.ts';
 
-/** Run in the order of their names. A released migration is never edited: add another. */
+/**
+ * Run in the order of their names. A released migration is never edited: add another.
+ * Grants go in `memberRole.ts`.
+ */
 export const MIGRATIONS: Record<string, string> = {
   '001-accounts': accounts,
   '002-families': families,
@@ -19,4 +23,5 @@ export const MIGRATIONS: Record<string, string> = {
   '007-tasks': tasks,
   '008-notifications': notifications,
   '009-reminders': reminders,
+  '010-restores': restores,
 };
