@@ -6,13 +6,13 @@ import { chromium, type Browser, type Locator, type Page } from 'playwright-core
 const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch'] as const;
 
-export const launchChromium = (): Promise<Browser> => {
+export const launchChromium = (args: string[] = []): Promise<Browser> => {
   const folders = process.env.PATH?.split(delimiter) ?? [];
   const onPath = COMMANDS.flatMap(command => folders.map(folder => join(folder, command)));
   const executablePath = process.env.CHROMIUM_PATH ?? onPath.find(existsSync);
   if (!executablePath)
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return chromium.launch({ executablePath });
+  return chromium.launch({ executablePath, args });
 };
 
 /** The preview's phone in a browser tab, worked as a person would. */

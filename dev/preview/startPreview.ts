@@ -13,7 +13,12 @@ const here = (path: string): string => fileURLToPath(new URL(path, import.meta.u
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 const USES_WORKLETS = /react-native-(reanimated|worklets|gesture-handler)/;
 
-const worklets = (): Plugin => ({
+export const RESOLVE_FOR_WEB = {
+  alias: { 'react-native': 'react-native-web' },
+  extensions: EXTENSIONS,
+};
+
+export const worklets = (): Plugin => ({
   name: 'worklets',
   enforce: 'pre',
   transform: async (code, id) => {
@@ -46,7 +51,7 @@ export const startPreview = async ({
     logLevel: 'warn',
     plugins: [worklets(), panelRoutes(server, inbox)],
     define: { __DEV__: 'true', global: 'globalThis' },
-    resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
+    resolve: RESOLVE_FOR_WEB,
     optimizeDeps: {
       rolldownOptions: {
         plugins: [worklets()],
