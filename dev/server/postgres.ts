@@ -38,3 +38,22 @@ export const createThrowawayDatabase = async (): Promise<string> => {
 export const dropDatabase = async (url: string): Promise<void> => {
   await askServerOf(url, `drop database ${pg.escapeIdentifier(nameIn(url))} with (force)`);
 };
+
+/** Ends every connection to one database, and refuses new ones until the returned function is called. */
+export const cutOff = async (url: string): Promise<() => Promise<void>> => {
+  const name = nameIn(url);
+  const allowConnections = async (isAllowed: boolean): Promise<void> => {
+    await askServerOf(
+      url,
+      `alter database ${pg.escapeIdentifier(name)} allow_connections ${isAllowed}`,
+    );
+  };
+
+  await allowConnections(false);
+  await askServerOf(
+    url,
+    `select pg_terminate_backend(pid) from pg_stat_activity
+      where datname = ${pg.escapeLiteral(name)} and usename = current_user`,
+  );
+  return () => allowConnections(true);
+};

@@ -16,8 +16,9 @@ import { createVault, type Vault } from './database/vault.ts';
 import { doseRoutes } from './doses/routes.ts';
 import { eventRoutes } from './events/routes.ts';
 import { familyRoutes } from './families/routes.ts';
+import { closeConnectionsInTime } from './http/closing.ts';
 import { healthRoutes } from './http/health.ts';
-import { limitRequestRates, MAX_BODY_BYTES } from './http/limits.ts';
+import { limitRequestRates, MAX_BODY_BYTES, MAX_UPLOAD_MS } from './http/limits.ts';
 import { logSerializers } from './http/logging.ts';
 import { replyToError, replyToUnknownRoute } from './http/replyToError.ts';
 import { invitePageRoutes } from './invites/page.ts';
@@ -74,6 +75,8 @@ export const buildServer = async (
 ): Promise<FastifyInstance> => {
   const server = Fastify({
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: MAX_UPLOAD_MS,
+    frameworkErrors: replyToError,
     trustProxy: settings.TRUSTED_PROXIES,
     logger: { level: settings.LOG_LEVEL, serializers: logSerializers },
   });
@@ -86,21 +89,18 @@ export const buildServer = async (
   server.decorate('vault', vault);
   server.decorate('push', services.createPush(database, vault));
   server.decorate('store', createStore(database, vault, services.clock));
-  // Else a connection that is busy when the server closes holds it open while it idles afterwards.
-  server.addHook('preClose', async () => {
-    server.server.keepAliveTimeout = 1;
-  });
+  closeConnectionsInTime(server);
   server.addHook('onClose', () => database.destroy());
 
   server.setValidatorCompiler(validatorCompiler);
   server.setErrorHandler(replyToError);
-  server.setNotFoundHandler(replyToUnknownRoute);
   await server.register(helmet);
   // Else the phone's HTTP cache keeps a family's records on disk after sign-out.
   server.addHook('onRequest', async (_, reply) => {
     reply.header('cache-control', 'no-store');
   });
   await limitRequestRates(server);
+  server.setNotFoundHandler({ preHandler: server.rateLimit() }, replyToUnknownRoute);
 
   await server.register(healthRoutes);
   await server.register(invitePageRoutes);

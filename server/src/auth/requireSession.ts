@@ -19,8 +19,12 @@ export const requireSession = (server: FastifyInstance): void => {
     const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
     const session =
       token && (await findSession(server.database, token, server.services.clock.now()));
-    if (!session) throw signedOut();
+    if (!session) return;
     request.userId = session.userId;
     request.sessionId = session.id;
+  });
+  // The rate limit counts between the two hooks, so it sees requests with a bad token too.
+  server.addHook('preParsing', async request => {
+    if (!request.sessionId) throw signedOut();
   });
 };

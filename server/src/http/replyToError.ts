@@ -1,6 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
 
+import { MAX_BODY_BYTES } from './limits.ts';
 import { forbidden, invalid, Refusal } from './refusal.ts';
 
 const INSUFFICIENT_PRIVILEGE = '42501';
@@ -9,6 +10,9 @@ const asRefusal = (error: FastifyError): Refusal | null => {
   if (error instanceof Refusal) return error;
   if (error instanceof pg.DatabaseError && error.code === INSUFFICIENT_PRIVILEGE)
     return forbidden();
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    return new Refusal(413, 'too_large', `A request can hold at most ${MAX_BODY_BYTES / 1024} KB.`);
+  }
 
   const [fault] = error.validation ?? [];
   if (fault) {

@@ -3,6 +3,7 @@ import pg from 'pg';
 import { CHANNEL, type Broadcast } from './broadcast.ts';
 
 const RETRY_MS = 500;
+const PATIENCE_MS = 10_000;
 
 type Handlers = {
   onBroadcast: (news: Broadcast) => void;
@@ -33,7 +34,13 @@ export const listenForBroadcasts = async (
   };
 
   const listen = async (): Promise<void> => {
-    client = new pg.Client({ connectionString: url, keepAlive: true });
+    client = new pg.Client({
+      connectionString: url,
+      connectionTimeoutMillis: PATIENCE_MS,
+      keepAlive: true,
+      // Left alone, the system first probes a silent connection after two hours.
+      keepAliveInitialDelayMillis: PATIENCE_MS,
+    });
     client.on('error', onError);
     client.once('end', listenAgainSoon);
     client.on('notification', hear);

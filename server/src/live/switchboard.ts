@@ -3,7 +3,9 @@ import { SESSION_ENDED_CLOSE_CODE, type LiveMessage } from '@twinporch/domain';
 
 import type { Session } from '../auth/sessions.ts';
 import type { Vault } from '../database/vault.ts';
+import { MAX_SOCKETS_A_USER } from '../http/limits.ts';
 import type { Broadcast } from './broadcast.ts';
+import { closeOverLimit } from './overLimit.ts';
 import { openPush } from './push.ts';
 
 const SERVICE_RESTART_CLOSE_CODE = 1012;
@@ -30,6 +32,14 @@ const passOn = (news: Broadcast, { socket, sessionId }: Line, vault: Vault): voi
   }
 };
 
+/** The oldest goes, because it is the likeliest to be one that a phone left behind. */
+const makeRoom = (lines: Set<Line>): void => {
+  const [oldest] = lines;
+  if (!oldest || lines.size < MAX_SOCKETS_A_USER) return;
+  lines.delete(oldest);
+  closeOverLimit(oldest.socket, `A user can have at most ${MAX_SOCKETS_A_USER} sockets.`);
+};
+
 export const createSwitchboard = (vault: Vault): Switchboard => {
   const linesByUser = new Map<string, Set<Line>>();
 
@@ -37,10 +47,10 @@ export const createSwitchboard = (vault: Vault): Switchboard => {
     plugIn: (socket, { id: sessionId, userId }) => {
       const line = { socket, sessionId };
       const lines = linesByUser.get(userId) ?? new Set();
+      makeRoom(lines);
       linesByUser.set(userId, lines.add(line));
       socket.once('close', () => {
-        lines.delete(line);
-        if (lines.size === 0) linesByUser.delete(userId);
+        if (lines.delete(line) && lines.size === 0) linesByUser.delete(userId);
       });
     },
     deliver: news => {
