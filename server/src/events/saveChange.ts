@@ -1,14 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import { toIso } from '@twinporch/domain';
+import { distinct, toIso } from '@twinporch/domain';
 import type { CalendarChange, Draft, FamilyEvent } from '@twinporch/domain';
-import { sql, type AliasedRawBuilder } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import pg from 'pg';
 
-import { withdraw } from '../changes/deletions.ts';
 import type { Writer } from '../database/store.ts';
 import { invalid } from '../http/refusal.ts';
-import { announcement } from '../live/broadcast.ts';
+import { announce } from '../live/broadcast.ts';
+import type { EventTables } from './tables.ts';
+
+// A statement takes at most 65,535 values.
+const EVENTS_A_STATEMENT = 1000;
 
 const stamped = ({ familyId, userId, now }: Writer, draft: Draft): FamilyEvent => ({
   ...draft,
@@ -18,8 +21,14 @@ const stamped = ({ familyId, userId, now }: Writer, draft: Draft): FamilyEvent =
   updatedAt: toIso(now),
 });
 
-const newsOf = ({ familyId, childIds }: FamilyEvent): AliasedRawBuilder<void, 'news'> =>
-  announcement(familyId, 'event.changed', { childIds }).as('news');
+const rowOf = (
+  { vault, revision }: Writer,
+  event: FamilyEvent,
+): Insertable<EventTables['events']> => {
+  const { title, location, notes, childIds, start, end, ...columns } = event;
+  const sealed = vault.seal(event.id, { title, location, notes });
+  return { ...columns, startsAt: start, endsAt: end, revision, sealed };
+};
 
 const explainForeignChild = (error: unknown): never => {
   const isForeign =
@@ -27,28 +36,31 @@ const explainForeignChild = (error: unknown): never => {
   throw isForeign ? invalid('childIds', 'Choose a child of this family') : error;
 };
 
-const insertEvent = async ({ db, vault, revision }: Writer, event: FamilyEvent): Promise<void> => {
-  const { title, location, notes, childIds, start, end, ...columns } = event;
-  const sealed = vault.seal(event.id, { title, location, notes });
-  const row = { ...columns, startsAt: start, endsAt: end, revision, sealed };
+const insertEvents = async (writer: Writer, events: FamilyEvent[]): Promise<void> => {
+  const { db, familyId } = writer;
+  const rows = events.map(event => rowOf(writer, event));
+  const eventIds = events.flatMap(event => event.childIds.map(() => event.id));
+  const childIds = events.flatMap(event => event.childIds);
 
   await db
-    .with('event', query => query.insertInto('events').values(row))
-    .with('links', query =>
-      query
-        .insertInto('eventChildren')
-        .columns(['familyId', 'eventId', 'childId'])
-        .expression(sql`select ${event.familyId}, ${event.id}, unnest(${childIds}::uuid[])`),
-    )
-    .selectNoFrom(newsOf(event))
+    .with('inserted', query => query.insertInto('events').values(rows))
+    .insertInto('eventChildren')
+    .columns(['familyId', 'eventId', 'childId'])
+    .expression(sql`select ${familyId}, * from unnest(${eventIds}::uuid[], ${childIds}::uuid[])`)
     .execute()
     .catch(explainForeignChild);
 };
 
-const removeEvent = async (writer: Writer, event: FamilyEvent): Promise<void> => {
-  const { id, childIds } = event;
-  await writer.db.deleteFrom('events').where('id', '=', id).returning(newsOf(event)).execute();
-  await withdraw(writer, { kind: 'events', id }, { childIds });
+/** Deletes the events and withdraws them from the phones that could see them. */
+const removeEvents = async (writer: Writer, events: FamilyEvent[]): Promise<void> => {
+  const { db, familyId, revision } = writer;
+  await sql`
+    with deleted as (delete from events where id = any(${events.map(({ id }) => id)}) returning id)
+    insert into deletions (family_id, revision, kind, record_id, child_ids, user_ids)
+    select ${familyId}, ${revision}, 'events', id,
+      array(select child_id from event_children where event_id = deleted.id), '{}'
+    from deleted
+  `.execute(db);
 };
 
 /** Gives the events that the change placed. An edited event is written anew under its id. */
@@ -58,8 +70,13 @@ export const saveChange = async (
 ): Promise<FamilyEvent[]> => {
   const placed = change.placed.map(draft => stamped(writer, draft));
   const remains = change.remains.map(draft => stamped(writer, draft));
+  const saved = [...remains, ...placed];
 
-  for (const event of change.replaced) await removeEvent(writer, event);
-  for (const event of [...remains, ...placed]) await insertEvent(writer, event);
+  if (change.replaced.length > 0) await removeEvents(writer, change.replaced);
+  for (let from = 0; from < saved.length; from += EVENTS_A_STATEMENT) {
+    await insertEvents(writer, saved.slice(from, from + EVENTS_A_STATEMENT));
+  }
+  const childIds = distinct([...change.replaced, ...saved].flatMap(event => event.childIds));
+  await announce(writer, 'event.changed', { childIds });
   return placed;
 };
