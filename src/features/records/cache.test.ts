@@ -6,6 +6,7 @@ import { signedIn } from '../session/sessionSlice.ts';
 import { createStore } from '../store/store.ts';
 import { dropFamiliesExcept } from './cache.ts';
 import { findOlderShelf, keepChanges, openCachedRecords, openShelves } from './keepRecords.ts';
+import { SHELVED_KINDS } from './records.ts';
 
 const NOTHING_CHANGED = {
   reset: false,
@@ -139,4 +140,20 @@ test('a family that the user has left is dropped from the disk', async () => {
   await dropFamiliesExcept(cache, ['okafors']);
 
   expect(await cache.getAllKeys()).toEqual([]);
+});
+
+test('no value on disk passes 600 KB, however many long records share a shelf', async () => {
+  const notes = '薬'.repeat(2000);
+  const ids = Array.from({ length: 500 }, (_, index) => `a${index}`);
+
+  const phone = await phoneThatReceived({
+    events: ids.map(id => anEvent(id, '2027-01-04', { rrule: 'FREQ=WEEKLY', notes })),
+    tasks: ids.map(id => ({ id, notes })),
+    medications: ids.map(id => ({ id, instructions: notes })),
+    doses: ids.map(id => aDose('08:05', { medicationId: id, note: notes.slice(0, 500) })),
+  });
+
+  const values = Object.values(await phone.cache.getMany(await phone.cache.getAllKeys()));
+  expect(Math.max(...values.map(value => Buffer.byteLength(value)))).toBeLessThanOrEqual(600_000);
+  expect(SHELVED_KINDS.map(kind => phone.idsOf(kind).length)).toEqual([500, 500, 500, 500]);
 });

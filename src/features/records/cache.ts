@@ -1,11 +1,15 @@
-import type { Deletion, Dose, PlainMonth } from '@twinporch/domain';
+import { sortedBy, type Deletion, type Dose, type PlainMonth } from '@twinporch/domain';
 
 import { readJson, readManyJson, writeJson } from '../../shared/device/json.ts';
 import type { KeyValueStore } from '../../shared/device/services.ts';
+import { inPieces } from './inPieces.ts';
 import type { Overview, Shelved, ShelvedKind } from './records.ts';
 import { canMove, placementsOf, type Shelf } from './shelves.ts';
 
 const FAMILY_PREFIX = 'family/';
+const OVERVIEW = 'overview';
+/** Android 11's SQLite takes at most 999 keys in one statement. */
+const KEYS_AT_ONCE = 900;
 
 export type CacheUpdate = Partial<Shelved> & {
   overview: Overview;
@@ -34,8 +38,10 @@ const removeKeys = async (
   store: KeyValueStore,
   isDoomed: (key: string) => boolean,
 ): Promise<void> => {
-  const keys = (await store.getAllKeys()).filter(isDoomed);
-  if (keys.length > 0) await store.removeMany(keys);
+  const doomed = (await store.getAllKeys()).filter(isDoomed);
+  // The overview goes first: without it, a cache that is half removed counts as empty.
+  const keys = sortedBy(doomed, key => (key.endsWith(OVERVIEW) ? 0 : 1));
+  while (keys.length > 0) await store.removeMany(keys.splice(0, KEYS_AT_ONCE));
 };
 
 export const dropFamiliesExcept = (store: KeyValueStore, familyIds: string[]): Promise<void> =>
@@ -45,9 +51,10 @@ export const dropFamiliesExcept = (store: KeyValueStore, familyIds: string[]): P
       key.startsWith(FAMILY_PREFIX) && !familyIds.some(id => key.startsWith(FAMILY_PREFIX + id)),
   );
 
-export const familyCache = (store: KeyValueStore, familyId: string): FamilyCache => {
+export const familyCache = (disk: KeyValueStore, familyId: string): FamilyCache => {
+  const store = inPieces(disk);
   const prefix = `${FAMILY_PREFIX}${familyId}/`;
-  const overviewKey = `${prefix}overview`;
+  const overviewKey = prefix + OVERVIEW;
   const lastDosesKey = `${prefix}lastDoses`;
   const listKey = (kind: ShelvedKind): string => `${prefix}${kind}/shelves`;
   const shelfKey = (kind: ShelvedKind, shelf: Shelf): string => `${prefix}${kind}/shelf/${shelf}`;
@@ -120,6 +127,6 @@ export const familyCache = (store: KeyValueStore, familyId: string): FamilyCache
     },
     listShelves,
     write,
-    clear: () => removeKeys(store, key => key.startsWith(prefix)),
+    clear: () => removeKeys(disk, key => key.startsWith(prefix)),
   };
 };

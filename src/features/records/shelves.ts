@@ -10,7 +10,7 @@ type Placement = { kind: ShelvedKind; shelf: Shelf; record: { id: string } };
 
 /**
  * For a record that has no end yet. These shelves sort after every month, and are split by id
- * because Android cannot read a value over 2 MB.
+ * so that one edit rewrites little.
  */
 const ongoingShelf = (id: string): Shelf => `ongoing-${id.charAt(0)}`;
 
