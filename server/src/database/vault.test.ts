@@ -21,3 +21,13 @@ test('a value copied to another row does not open', () => {
 test('a missing key is named as the cause', () => {
   expect(() => createVault([NEW_KEY]).open({ id: 'row-1', sealed })).toThrow('DATA_KEYS');
 });
+
+// Databases and their backups hold this format. Never make the value anew: add another beside it.
+test('a value that version 1.0 sealed opens', () => {
+  const frozen = Buffer.from(
+    'cs1uhI3yBeJv7zXE7WP9z6KdinVC9G3ysE1JC9DP5/WBn0T6P54kGUm3vy3nHyU=',
+    'base64',
+  );
+
+  expect(createVault([OLD_KEY]).open({ id: 'row-1', sealed: frozen })).toEqual({ name: 'Zoë' });
+});
