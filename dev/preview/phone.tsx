@@ -20,6 +20,9 @@ const device = createFakeDevice({
 // An invite link opens the preview. Like a phone, it is handed the link once and not on reload.
 if (parent !== window) parent.history.replaceState(null, '', '/');
 
+// For the browser's console, and for taking screenshots.
+Object.assign(window, { device });
+
 const services = { ...device, copyText: (text: string) => navigator.clipboard.writeText(text) };
 const phone = document.getElementById('phone');
 const panel = parent.document.getElementById('panel');

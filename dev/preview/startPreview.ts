@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 
 import { transformAsync } from '@babel/core';
 import type { FastifyInstance } from 'fastify';
-import { createServer, type Plugin, type ViteDevServer } from 'vite';
+import { createLogger, createServer, type Logger, type Plugin, type ViteDevServer } from 'vite';
 
 import type { Inbox } from '../server/inbox.ts';
 import { panelRoutes } from './panelRoutes.ts';
@@ -35,6 +35,17 @@ export const worklets = (): Plugin => ({
   },
 });
 
+/** Closing or reloading a tab cuts its socket, which Vite's proxy reports as an error. */
+const quietLogger = (): Logger => {
+  const logger = createLogger('warn', { allowClearScreen: false });
+  return {
+    ...logger,
+    error: (message, options) => {
+      if (!message.includes('ws proxy')) logger.error(message, options);
+    },
+  };
+};
+
 type PreviewOptions = { port: number; server: FastifyInstance; inbox: Inbox };
 
 /** Serves the app to a browser through react-native-web, with the API under /api. */
@@ -48,7 +59,7 @@ export const startPreview = async ({
     root: here('.'),
     cacheDir: here('../../node_modules/.vite'),
     publicDir: here('../../assets'),
-    logLevel: 'warn',
+    customLogger: quietLogger(),
     plugins: [worklets(), panelRoutes(server, inbox)],
     define: { __DEV__: 'true', global: 'globalThis' },
     resolve: RESOLVE_FOR_WEB,

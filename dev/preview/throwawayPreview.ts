@@ -12,6 +12,9 @@ import { startPreview } from './startPreview.ts';
 /** The first load waits for Vite to bundle the libraries. */
 const FIRST_LOAD_MS = 180_000;
 
+/** The bottom sheet's browser build prints this whenever a sheet opens. */
+const LIBRARY_WARNING = 'could not find scrollable ref!';
+
 export type ThrowawayPreview = {
   server: FastifyInstance;
   inbox: Inbox;
@@ -46,8 +49,11 @@ export const startThrowawayPreview = async (
     });
     page.on('pageerror', error => complaints.push(error.message));
     page.on('console', message => {
-      if (['error', 'warning'].includes(message.type())) complaints.push(message.text());
+      const isComplaint = ['error', 'warning'].includes(message.type());
+      if (isComplaint && message.text() !== LIBRARY_WARNING) complaints.push(message.text());
     });
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 24, bottom: 12 } });
     await page.clock.setSystemTime(clock.now());
     await page.goto(`${vite.resolvedUrls?.local[0]}phone.html`, { timeout: FIRST_LOAD_MS });
     return phoneIn(page);
