@@ -13,6 +13,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { TabRoutes } from '../features/navigation/routes.ts';
+import { colours } from '../shared/theme.ts';
 import { Icon } from '../shared/ui/Icon.tsx';
 import { Text } from '../shared/ui/Text.tsx';
 import { CalendarStack } from './stacks/calendar.tsx';
@@ -81,7 +82,7 @@ export const TabNavigator = () => {
 };
 
 const styles = StyleSheet.create({
-  bar: { paddingTop: 2, borderTopWidth: 0, elevation: 0 },
+  bar: { paddingTop: 2, borderTopWidth: 1, borderColor: colours.page, elevation: 0 },
   // "Medications" needs the item's padding too on a narrow phone.
   label: { marginHorizontal: -8 },
 });

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import type { DefaultValues, FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
+import { hideToast } from '../../shared/ui/Toasts.tsx';
 import { refusalIn } from '../api/failure.ts';
 import { useAction } from '../api/useAction.ts';
 
@@ -37,6 +38,8 @@ export const useSchemaForm = <Typed extends FieldValues, Parsed>({
   const isOwnField = (name = ''): name is Path<Typed> => name in form.getValues();
 
   const send = async (values: Parsed): Promise<void> => {
+    // An earlier try's "Not saved" must not linger over this one's success.
+    hideToast();
     try {
       await onSubmit(values);
     } catch (error) {

@@ -27,6 +27,8 @@ export const showToast = (text: string, type: 'success' | 'error' = 'success'): 
   Toast.show({ type, text1: text });
 };
 
+export const hideToast = (): void => Toast.hide();
+
 export const Toasts = () => <Toast config={PILLS} topOffset={useSafeAreaInsets().top + 8} />;
 
 const styles = StyleSheet.create({

@@ -11,7 +11,6 @@ import { sizes } from '../../shared/theme.ts';
 import { Button } from '../../shared/ui/Button.tsx';
 import { Row } from '../../shared/ui/Row.tsx';
 import { Sheet } from '../../shared/ui/Sheet.tsx';
-import { WhileFamilyIsLoaded } from '../page/WhileFamilyIsLoaded.tsx';
 import { LastDosePhrase } from './LastDosePhrase.tsx';
 import { MedicationBadge } from './MedicationBadge.tsx';
 
@@ -36,19 +35,17 @@ export const ChooseMedicationSheet = ({ onChoose, onClose }: ChooseMedicationShe
       text={choices.length === 0 ? t('choose.none') : undefined}
       onClose={onClose}
     >
-      <WhileFamilyIsLoaded>
-        <View style={styles.rows}>
-          {choices.map(({ child, medication }) => (
-            <Row
-              key={medication.id}
-              leading={<MedicationBadge unit={medication.doseUnit} />}
-              title={medicationTitle(medication)}
-              detail={<LastDosePhrase medication={medication} after={child.name} />}
-              onPress={() => onChoose(medication.id)}
-            />
-          ))}
-        </View>
-      </WhileFamilyIsLoaded>
+      <View style={styles.rows}>
+        {choices.map(({ child, medication }) => (
+          <Row
+            key={medication.id}
+            leading={<MedicationBadge unit={medication.doseUnit} />}
+            title={medicationTitle(medication)}
+            detail={<LastDosePhrase medication={medication} after={child.name} />}
+            onPress={() => onChoose(medication.id)}
+          />
+        ))}
+      </View>
       <Button look="quiet" label={t('common:cancel')} onPress={onClose} />
     </Sheet>
   );

@@ -6,7 +6,6 @@ import { useSelect } from '../../features/store/hooks.ts';
 import { Button } from '../../shared/ui/Button.tsx';
 import { Sheet } from '../../shared/ui/Sheet.tsx';
 import { FormText } from '../fields/FormFields.tsx';
-import { WhileFamilyIsLoaded } from '../page/WhileFamilyIsLoaded.tsx';
 import { ZoneNote } from '../time/ZoneNote.tsx';
 import { DoseBriefing } from './DoseBriefing.tsx';
 import { GivenAtFields } from './GivenAtFields.tsx';
@@ -68,14 +67,12 @@ export const LogDoseSheet = ({ medicationId, onClose }: LogDoseSheetProps) => {
 
   return (
     <Sheet held={isSaving} onClose={onClose}>
-      <WhileFamilyIsLoaded>
-        <DoseForm
-          key={medicationId}
-          medication={medication}
-          onSaving={setIsSaving}
-          onClose={onClose}
-        />
-      </WhileFamilyIsLoaded>
+      <DoseForm
+        key={medicationId}
+        medication={medication}
+        onSaving={setIsSaving}
+        onClose={onClose}
+      />
     </Sheet>
   );
 };
