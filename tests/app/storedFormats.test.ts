@@ -63,7 +63,9 @@ test('the app shows the cache, the queue and the skipped step from 1.0', async (
   expect(await phone.findByText('Set up the custody schedule')).toBeVisible();
   expect(phone.queryByText('Invite a co-parent or caregiver')).toBeNull();
   expect(phone.getByText('Soccer practice')).toBeVisible();
-  expect(phone.getByRole('checkbox', { name: /Refill the inhaler/ })).toBeChecked();
+  await phone.openTab('Tasks');
+  expect(await phone.findByRole('checkbox', { name: /Refill the inhaler/ })).toBeChecked();
+  await phone.openTab('Today');
   await phone.press('Log dose');
   expect(await phone.findByText(/Dose already logged at 8:05/)).toBeVisible();
 });
