@@ -24,6 +24,7 @@ create table tasks (
   foreign key (family_id, child_id) references children (family_id, id) on delete cascade
 );
 create index on tasks (family_id, revision);
+create index on tasks (child_id, family_id);
 create index on tasks (family_id, due_at) where status = 'open';
 
 alter table tasks enable row level security;
