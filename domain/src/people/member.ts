@@ -80,7 +80,10 @@ export const assignedChildIds = ({ role, childIds }: Access): string[] =>
   isParent(role) ? [] : childIds;
 
 /** The calendar tells parents apart by colour, so nobody may change to another parent's. */
-export const coloursOpenTo = (userId: string, members: Member[]): MemberColour[] => {
+export const coloursOpenTo = (
+  userId: string,
+  members: Pick<Member, 'userId' | 'role' | 'colour'>[],
+): MemberColour[] => {
   const own = members.find(member => member.userId === userId)?.colour;
   const taken = members.filter(member => isParent(member.role)).map(parent => parent.colour);
   return Object.values(MEMBER_COLOURS).filter(hue => hue === own || !taken.includes(hue));

@@ -1,7 +1,7 @@
 import { endSession } from '../auth/sessions.ts';
 import type { Reader } from '../database/store.ts';
 import { raiseRevision } from '../families/queries.ts';
-import { findMember } from '../members/queries.ts';
+import { roleOf } from '../members/queries.ts';
 import { removeMember } from '../members/removeMember.ts';
 import { lockUser } from './lockUser.ts';
 
@@ -16,7 +16,7 @@ const leaveEveryFamily = async (leaver: Reader): Promise<void> => {
 
   for (const { familyId } of memberships) {
     const locked = { ...leaver, ...(await raiseRevision(leaver, familyId)), familyId };
-    const { role } = await findMember(locked, leaver.userId);
+    const role = await roleOf(locked, leaver.userId);
     await removeMember({ ...locked, role }, leaver.userId);
   }
 };

@@ -3,7 +3,7 @@ import type { CustodySchedule, FamilyEvent } from '@twinporch/domain';
 
 import { checkOwnChildren } from '../children/checks.ts';
 import type { Writer } from '../database/store.ts';
-import { peopleSince } from '../members/queries.ts';
+import { listMembers } from '../members/queries.ts';
 import { notAParent } from './checks.ts';
 import { blocksDuring } from './queries.ts';
 import { saveChange } from './saveChange.ts';
@@ -16,7 +16,7 @@ export const saveSchedule = async (
   const { familyId, timezone } = writer;
   await checkOwnChildren(writer, schedule.childIds, 'childIds');
 
-  const { members } = await peopleSince(writer, { familyId, since: 0 });
+  const members = await listMembers(writer);
   const nameOfParent = (parentId: string): string => {
     const parent = members.find(({ userId, role }) => userId === parentId && isParent(role));
     if (!parent) throw notAParent('nights');

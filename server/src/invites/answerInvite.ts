@@ -1,5 +1,5 @@
 import { defaultHousehold, inviteStatusAt } from '@twinporch/domain';
-import type { Invite, InvitePreview, Member } from '@twinporch/domain';
+import type { Invite, InvitePreview } from '@twinporch/domain';
 
 import { lockUser } from '../account/lockUser.ts';
 import { hashToken } from '../auth/tokens.ts';
@@ -8,12 +8,12 @@ import { checkEntitled, type Reader } from '../database/store.ts';
 import { raiseRevision } from '../families/queries.ts';
 import { Refusal } from '../http/refusal.ts';
 import { addMember } from '../members/addMember.ts';
-import { listMembers } from '../members/queries.ts';
+import { listMembers, type ListedMember } from '../members/queries.ts';
 import { closeInvite } from './closeInvite.ts';
 
 // All of this runs outside row-level security: the token is the guest's only right.
 
-type PendingInvite = Invite & { familyName: string; inviter: Member; alreadyMember: boolean };
+type PendingInvite = Invite & { familyName: string; inviter: ListedMember; alreadyMember: boolean };
 
 /** A member is also told the family, so that the app can offer to open it. */
 const noLongerValid = (familyId?: string): Refusal =>

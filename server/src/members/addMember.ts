@@ -1,23 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  MAX_MEMBERS,
-  MEMBER_COLOURS,
-  toIso,
-  type Member,
-  type MemberColour,
-} from '@twinporch/domain';
+import { MAX_MEMBERS, MEMBER_COLOURS, toIso, type MemberColour } from '@twinporch/domain';
 
 import type { Writer } from '../database/store.ts';
 import { Refusal } from '../http/refusal.ts';
 import { announce } from '../live/broadcast.ts';
-import { replaceAssignments } from './assignChildren.ts';
-import { listMembers } from './queries.ts';
+import { addAssignments } from './assignChildren.ts';
+import { listMembers, type ListedMember } from './queries.ts';
 import type { ProfileSecrets } from './tables.ts';
 
 const MAX_FAMILIES = 20;
 
-const checkRoom = async ({ db, userId }: Writer, members: Member[]): Promise<void> => {
+const checkRoom = async ({ db, userId }: Writer, members: ListedMember[]): Promise<void> => {
   if (members.length >= MAX_MEMBERS) {
     throw new Refusal(409, 'family_full', `A family can have at most ${MAX_MEMBERS} members.`);
   }
@@ -31,7 +25,7 @@ const checkRoom = async ({ db, userId }: Writer, members: Member[]): Promise<voi
   }
 };
 
-const firstFreeColour = (members: Member[]): MemberColour => {
+const firstFreeColour = (members: ListedMember[]): MemberColour => {
   const taken = members.map(member => member.colour);
   return Object.values(MEMBER_COLOURS).find(hue => !taken.includes(hue)) ?? MEMBER_COLOURS.indigo;
 };
@@ -59,6 +53,6 @@ export const addMember = async (
     .insertInto('memberships')
     .values({ familyId, userId, role, joinedAt: toIso(now), accessRevision: revision })
     .execute();
-  await replaceAssignments(newcomer, userId, childIds);
+  await addAssignments(newcomer, userId, childIds);
   await announce(newcomer, 'family.changed', { everyone: true });
 };

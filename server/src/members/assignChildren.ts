@@ -3,20 +3,14 @@ import { isParent } from '@twinporch/domain';
 import { checkOwnChildren } from '../children/checks.ts';
 import type { Writer } from '../database/store.ts';
 import { invalid } from '../http/refusal.ts';
-import { findMember, listMembers } from './queries.ts';
+import { listMembers, roleOf } from './queries.ts';
 import { settleAccess } from './settleAccess.ts';
 
-/** The caller settles the member's access afterwards. */
-export const replaceAssignments = async (
+export const addAssignments = async (
   { db, familyId }: Writer,
   userId: string,
   childIds: string[],
 ): Promise<void> => {
-  await db
-    .deleteFrom('caregiverChildren')
-    .where('familyId', '=', familyId)
-    .where('userId', '=', userId)
-    .execute();
   if (childIds.length === 0) return;
   await db
     .insertInto('caregiverChildren')
@@ -24,12 +18,26 @@ export const replaceAssignments = async (
     .execute();
 };
 
+/** The caller settles the member's access afterwards. */
+export const replaceAssignments = async (
+  writer: Writer,
+  userId: string,
+  childIds: string[],
+): Promise<void> => {
+  await writer.db
+    .deleteFrom('caregiverChildren')
+    .where('familyId', '=', writer.familyId)
+    .where('userId', '=', userId)
+    .execute();
+  await addAssignments(writer, userId, childIds);
+};
+
 export const setChildrenOf = async (
   writer: Writer,
   caregiverId: string,
   childIds: string[],
 ): Promise<void> => {
-  const { role } = await findMember(writer, caregiverId);
+  const role = await roleOf(writer, caregiverId);
   if (isParent(role)) throw invalid('childIds', 'A parent sees every child');
   await checkOwnChildren(writer, childIds, 'childIds');
 

@@ -6,11 +6,11 @@ import type { Writer } from '../database/store.ts';
 import { invalid, Refusal } from '../http/refusal.ts';
 import { announce } from '../live/broadcast.ts';
 import { replaceAssignments } from './assignChildren.ts';
-import { findMember } from './queries.ts';
+import { roleOf } from './queries.ts';
 import { settleAccess } from './settleAccess.ts';
 
 export const checkNotOwner = async (writer: Writer, userId: string): Promise<void> => {
-  const { role } = await findMember(writer, userId);
+  const role = await roleOf(writer, userId);
   if (role === 'owner') {
     const message = 'A family needs an owner. Transfer ownership or delete the family first.';
     throw new Refusal(409, 'owner_needed', message);

@@ -1,4 +1,4 @@
-import type { Changes, Member } from '@twinporch/domain';
+import type { Changes, Member, Person, Role } from '@twinporch/domain';
 import { sql } from 'kysely';
 
 import type { Cursor } from '../changes/cursor.ts';
@@ -6,6 +6,8 @@ import type { Reader } from '../database/store.ts';
 import { notFound } from '../http/refusal.ts';
 
 type FamilyReader = Reader & { familyId: string };
+
+export type ListedMember = Person & Pick<Member, 'role' | 'childIds'>;
 
 type People = Pick<Changes, 'members' | 'formerMembers'>;
 
@@ -48,11 +50,32 @@ export const peopleSince = async (
   return people;
 };
 
-export const listMembers = async (reader: FamilyReader): Promise<Member[]> =>
-  (await peopleSince(reader, { familyId: reader.familyId, since: 0 })).members;
+/** Those who are in the family now, in the order in which they joined. */
+export const listMembers = async ({
+  db,
+  vault,
+  familyId,
+}: FamilyReader): Promise<ListedMember[]> => {
+  const rows = await db
+    .selectFrom('memberships')
+    .innerJoin('profiles', join =>
+      join
+        .onRef('profiles.familyId', '=', 'memberships.familyId')
+        .onRef('profiles.userId', '=', 'memberships.userId'),
+    )
+    .select(['id', 'sealed', 'profiles.userId', 'colour', 'role', assignedChildIds.as('childIds')])
+    .where('memberships.familyId', '=', familyId)
+    .orderBy('joinOrder')
+    .execute();
+  return rows.map(({ id, sealed, ...columns }) => ({ ...columns, ...vault.open({ id, sealed }) }));
+};
 
-export const findMember = async (reader: FamilyReader, userId: string): Promise<Member> => {
-  const found = (await listMembers(reader)).find(member => member.userId === userId);
-  if (!found) throw notFound();
-  return found;
+export const roleOf = async ({ db, familyId }: FamilyReader, userId: string): Promise<Role> => {
+  const { role } = await db
+    .selectFrom('memberships')
+    .select('role')
+    .where('familyId', '=', familyId)
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow(notFound);
+  return role;
 };
