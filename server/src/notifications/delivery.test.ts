@@ -8,7 +8,7 @@ import { at } from '../../../tests/support/time.ts';
 import { setUpWorld } from '../../../tests/support/world.ts';
 import { queueDeliveries } from './deliveries.ts';
 import { sweep } from './sweep.ts';
-import { releaseAbandonedJobs } from './worker.ts';
+import { capBackoff, releaseAbandonedJobs } from './worker.ts';
 
 const world = setUpWorld();
 
@@ -77,6 +77,20 @@ describe('an SMTP failure', () => {
     await deliverAt(world, '10:01', '10:02');
 
     expect(subjectsTo(world, sam)).toEqual(['Medication due for Leo']);
+  });
+
+  test('is retried within three minutes, however often it has failed', async () => {
+    const { database } = world.server;
+    await familyWithDose();
+    await failToSendAt('10:00');
+    await sql`update graphile_worker._private_jobs set attempts = 20`.execute(database);
+
+    await capBackoff(database);
+    await failToSendAt('10:45');
+
+    const { rows } = await sql`select distinct run_at < now() + interval '3 minutes' as is_soon
+      from graphile_worker.jobs`.execute(database);
+    expect(rows).toEqual([{ isSoon: true }]);
   });
 
   test('is not retried once the dose has been given', async () => {

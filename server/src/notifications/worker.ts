@@ -32,17 +32,33 @@ export const releaseAbandonedJobs = async (database: Database): Promise<void> =>
   ))`.execute(database);
 };
 
+/**
+ * graphile-worker waits e to the power of a job's attempts, in seconds, which soon outlasts a
+ * reminder. Counting no more than four, for a job's first day, keeps its waits to 2.5 minutes.
+ */
+export const capBackoff = async (database: Database): Promise<void> => {
+  await sql`select graphile_worker.reschedule_jobs(array(
+    select id from graphile_worker.jobs
+    where task_identifier = 'deliver' and attempts > 4 and created_at > now() - interval '1 day'
+  ), attempts => 4)`.execute(database);
+};
+
 export const workerOptions = (server: FastifyInstance): RunnerOptions => ({
   connectionString: server.settings.DATABASE_URL,
   concurrency: DELIVERIES_AT_ONCE,
   noHandleSignals: true,
   taskList: {
     deliver: delivery => deliver(server, delivery),
+    capBackoff: () => capBackoff(server.database),
     releaseAbandonedJobs: () => releaseAbandonedJobs(server.database),
     // A standby can take the database's place while the server runs.
     resetPhonesIfRestored: () => resetPhonesIfRestored(server.database),
   },
-  crontab: '* * * * * releaseAbandonedJobs\n* * * * * resetPhonesIfRestored',
+  crontab: [
+    '* * * * * capBackoff',
+    '* * * * * releaseAbandonedJobs',
+    '* * * * * resetPhonesIfRestored',
+  ].join('\n'),
   // Only in batches is a job's outcome stored before the worker says that it has stopped.
   preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   logger: new Logger(() => (level, message) => {
