@@ -4,6 +4,7 @@ export * from './doubleDoses.ts';
 export * from './givenTime.ts';
 export * from './history.ts';
 export * from './medication.ts';
+export * from './medicine.ts';
 export { revisedMedication } from './schedule.ts';
 export * from './slots.ts';
 export * from './warnings.ts';

@@ -85,11 +85,13 @@ export const isCurrentMedication = ({ active, endDate }: Medication, today: Plai
 const nameKey = (name: string): string =>
   name.normalize('NFKC').toUpperCase().toLowerCase().replace(/\s/g, '');
 
-/** The child's medications of this name, letter case and spaces aside, stopped ones too. */
+/** Letter case and spaces aside. */
+export const isSameName = (first: string, second: string): boolean =>
+  nameKey(first) === nameKey(second);
+
+/** The child's medications of this name, stopped ones too. */
 export const namesakesOf = (
   { childId, name }: Pick<Medication, 'childId' | 'name'>,
   medications: readonly Medication[],
-): Medication[] => {
-  const key = nameKey(name);
-  return medications.filter(other => other.childId === childId && nameKey(other.name) === key);
-};
+): Medication[] =>
+  medications.filter(other => other.childId === childId && isSameName(other.name, name));

@@ -3,7 +3,8 @@ import { at, isoAt } from '../../../tests/support/time.ts';
 import { dosesInBusiestDay, dosesTooClose, lastDoseOf } from './warnings.ts';
 
 const warnsAt = (time, dose, medication = aMedication(), others = []) =>
-  dosesTooClose(medication, [medication, ...others], [dose], at(time)).length > 0;
+  dosesTooClose(medication, { medications: [medication, ...others], doses: [dose] }, at(time))
+    .length > 0;
 
 test.each([
   ['04:04', false],
@@ -32,17 +33,26 @@ test("a stopped namesake's dose warns for as long as that one's gap", () => {
   ).toBe(true);
 });
 
+test('a renamed medication still warns of its earlier doses', () => {
+  expect(warnsAt('09:00', aDose('08:05'), aMedication({ name: 'Amoxil' }))).toBe(true);
+});
+
+test('a dose warns under the name it was logged with after its medication is renamed', () => {
+  const renamed = aMedication({ id: 'older', name: 'Old bottle' });
+  const dose = aDose('08:05', { medicationId: 'older', medicationName: 'amoxicillin' });
+
+  expect(warnsAt('09:00', dose, aMedication(), [renamed])).toBe(true);
+});
+
 test('a dose marked in error does not warn', () => {
   expect(warnsAt('09:00', aDose('08:05', { errorAt: isoAt('08:30') }))).toBe(false);
 });
 
 test('the nearest dose comes first', () => {
   const [early, near] = [aDose('06:00'), aDose('09:30')];
+  const log = { medications: [aMedication()], doses: [early, near] };
 
-  expect(dosesTooClose(aMedication(), [aMedication()], [early, near], at('09:00'))).toEqual([
-    near,
-    early,
-  ]);
+  expect(dosesTooClose(aMedication(), log, at('09:00'))).toEqual([near, early]);
 });
 
 test('a backdated dose counts with those given after it', () => {

@@ -88,6 +88,26 @@ test('a medication renamed to match another shares its check', async () => {
   expect((await log(alex, '09:00')).status).toBe(409);
 });
 
+test('a dose clashes under the name it was logged with after its medication is renamed', async () => {
+  const { alex, leo, medication, log } = await treatLeo();
+  await log(alex, '08:05');
+  await alex.put(`/medications/${medication.id}`, { ...AMOXICILLIN, name: 'Old bottle' });
+
+  const newBottle = await addMedication(alex, leo, { name: 'Amoxicillin' });
+
+  expect((await alex.post('/doses', doseOf(newBottle, '09:00'))).status).toBe(409);
+});
+
+test('a medication renamed to another medicine no longer clashes with its later doses', async () => {
+  const { alex, leo, log } = await treatLeo();
+  const reused = await addMedication(alex, leo);
+  await alex.put(`/medications/${reused.id}`, { ...AMOXICILLIN, name: 'Cefdinir' });
+
+  await alex.create('/doses', doseOf(reused, '08:05'));
+
+  expect((await log(alex, '09:00')).status).toBe(201);
+});
+
 test("a sibling's dose of the same medicine does not clash", async () => {
   const { alex, mia, log } = await treatLeo();
   await alex.create('/doses', doseOf(await addMedication(alex, mia), '08:05'));

@@ -59,13 +59,13 @@ export const logDose = async (
   const givenAt = Math.min(toInstant(sent.givenAt), writer.now);
   const entry = { ...sent, givenAt: toIso(givenAt) };
   const surroundings = await readSurroundings(writer, entry);
-  const { medication, namesakes, doses } = surroundings;
+  const { medication, doses } = surroundings;
 
   const known = doses.find(({ clientId }) => clientId === entry.clientId);
   if (known?.medicationId === medication.id) return { dose: known, isNew: false };
 
   const logged = doseFrom(writer, entry, surroundings);
-  const clashes = dosesTooClose(medication, namesakes, doses, givenAt).filter(other =>
+  const clashes = dosesTooClose(medication, surroundings, givenAt).filter(other =>
     neitherWasWarned(logged, other),
   );
   // A queued dose was given a while ago, so it is too late to warn. It is kept and marked.

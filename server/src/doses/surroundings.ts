@@ -13,8 +13,8 @@ import type { ProfileSecrets } from '../members/tables.ts';
 /** All that a new dose is checked against and stamped with. */
 export type Surroundings = {
   medication: Medication;
-  /** The medication and the child's others of its name. */
-  namesakes: Medication[];
+  /** The medication and the child's others that have or had its name. `domain` picks from them. */
+  medications: Medication[];
   giver: ProfileSecrets;
   /** Their doses that may be too close, and the one with this `clientId` if there is one. */
   doses: Dose[];
@@ -31,7 +31,7 @@ type Row = MedicationTables['medications'] & {
 const dosesWithin = async (
   { db, vault, familyId }: Writer,
   { clientId, givenAt }: NewDose,
-  namesakes: Medication[],
+  medications: Medication[],
   reach: number,
 ): Promise<Dose[]> => {
   const doses = db.selectFrom('doses').selectAll();
@@ -39,7 +39,7 @@ const dosesWithin = async (
     .where(
       'medicationId',
       'in',
-      namesakes.map(({ id }) => id),
+      medications.map(({ id }) => id),
     )
     .where('givenAt', '>=', toIso(toInstant(givenAt) - reach))
     .where('givenAt', '<=', toIso(toInstant(givenAt) + reach))
@@ -57,19 +57,20 @@ export const readSurroundings = async (writer: Writer, entry: NewDose): Promise<
   `.execute(db);
 
   const [first] = rows;
-  const namesakes = rows.map(row => toMedication(vault, row));
-  const medication = namesakes.find(({ id }) => id === medicationId);
+  const medications = rows.map(row => toMedication(vault, row));
+  const medication = medications.find(({ id }) => id === medicationId);
   if (!first || !medication) throw notFound();
 
-  const reach = Math.max(...namesakes.map(warningWindow));
+  const reach = Math.max(...medications.map(warningWindow));
   const hasNeighbour = rows
     .flatMap(row => [row.previousDoseAt, row.nextDoseAt])
     .some(doseAt => doseAt && Math.abs(toInstant(doseAt) - toInstant(givenAt)) <= reach);
 
   return {
     medication,
-    namesakes,
+    medications,
     giver: vault.open({ id: first.profileId, sealed: first.profile }),
-    doses: first.isKnown || hasNeighbour ? await dosesWithin(writer, entry, namesakes, reach) : [],
+    doses:
+      first.isKnown || hasNeighbour ? await dosesWithin(writer, entry, medications, reach) : [],
   };
 };

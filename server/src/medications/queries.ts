@@ -8,7 +8,7 @@ import { notFound } from '../http/refusal.ts';
 import type { MedicationTables } from './tables.ts';
 
 export const toMedication = (vault: Vault, row: MedicationTables['medications']): Medication => {
-  const { medicineId, ...medication } = toRecord(vault, row);
+  const { medicineId, formerNames, ...medication } = toRecord(vault, row);
   return medication;
 };
 

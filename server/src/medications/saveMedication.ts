@@ -1,35 +1,35 @@
 import { randomUUID } from 'node:crypto';
 
-import { namesakesOf, revisedMedication, toIso } from '@twinporch/domain';
+import { revisedMedication, toIso } from '@twinporch/domain';
 import type { Medication, MedicationFields } from '@twinporch/domain';
 
 import { checkOwnChildren } from '../children/checks.ts';
 import type { Writer } from '../database/store.ts';
+import { toRecord } from '../database/toRecord.ts';
 import { invalid } from '../http/refusal.ts';
 import { announce } from '../live/broadcast.ts';
-import { readMedication, toMedication } from './queries.ts';
+import { linkByName } from './linkByName.ts';
+import { readMedication } from './queries.ts';
 
 const MAX_MEDICATIONS_A_CHILD = 500;
 
 const saveMedication = async (writer: Writer, medication: Medication): Promise<Medication> => {
   const { db, vault, revision } = writer;
   const { id, familyId, childId, active, updatedAt, ...secrets } = medication;
-  const otherRows = await db
+  const rows = await db
     .selectFrom('medications')
     .selectAll()
     .where('familyId', '=', familyId)
     .where('childId', '=', childId)
-    .where('id', '!=', id)
     .execute();
-  if (otherRows.length >= MAX_MEDICATIONS_A_CHILD) {
+  if (rows.filter(row => row.id !== id).length >= MAX_MEDICATIONS_A_CHILD) {
     throw invalid('name', `A child can have at most ${MAX_MEDICATIONS_A_CHILD} medications`);
   }
 
-  const others = otherRows.map(row => toMedication(vault, row));
-  const [namesake] = namesakesOf(medication, others);
-  const medicineId = otherRows.find(row => row.id === namesake?.id)?.medicineId ?? randomUUID();
-
-  const content = { medicineId, active, updatedAt, revision, sealed: vault.seal(id, secrets) };
+  const ofChild = rows.map(row => toRecord(vault, row));
+  const { medicineId, formerNames } = await linkByName(writer, medication, ofChild);
+  const sealed = vault.seal(id, { ...secrets, formerNames });
+  const content = { medicineId, active, updatedAt, revision, sealed };
   await db
     .insertInto('medications')
     .values({ id, familyId, childId, ...content })

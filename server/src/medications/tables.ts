@@ -6,9 +6,9 @@ type Plain = 'id' | 'familyId' | 'childId' | 'active' | 'updatedAt';
 
 export type MedicationTables = {
   medications: Pick<Medication, Plain> & {
-    /** Shared by a child's medications of one name, so that they are found with the name sealed. */
+    /** Shared by a child's medications that ever had one name, which is sealed and cannot be searched. */
     medicineId: string;
     revision: number;
-    sealed: Sealed<Omit<Medication, Plain>>;
+    sealed: Sealed<Omit<Medication, Plain> & { formerNames?: string[] }>;
   };
 };

@@ -1,5 +1,6 @@
 import {
   agendaBoundsAt,
+  distinct,
   REMINDER_CATEGORIES,
   REMINDER_HORIZON,
   remindersAt,
@@ -57,11 +58,12 @@ const readDosing = async ({ db, vault, familyId, now }: FamilySource): Promise<D
     .execute();
   if (medications.length === 0) return NO_DOSING;
 
-  const medicationIds = medications.map(({ id }) => id);
+  // By child, because a dose of a stopped medication can fill a namesake's slot.
+  const childIds = distinct(medications.map(({ childId }) => childId));
   const doses = await db
     .selectFrom('doses')
     .selectAll()
-    .where('medicationId', 'in', medicationIds)
+    .where('childId', 'in', childIds)
     .where('givenAt', '>=', toIso(agendaBoundsAt(now).dosesFrom))
     .execute();
   return {

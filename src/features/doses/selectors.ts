@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { sortedBy, type Dose, type Medication } from '@twinporch/domain';
+import { sortedBy, type Dose, type DoseLog, type Medication } from '@twinporch/domain';
 
 import { selectFamilyQueue } from '../queue/entries.ts';
 import type { StoreState } from '../store/store.ts';
@@ -22,6 +22,11 @@ export const selectDoses = createSelector(
     const doses = [...queued, ...Object.values(records)];
     return [...new Map(doses.map(dose => [dose.clientId, dose])).values()];
   },
+);
+
+export const selectDoseLog = createSelector(
+  [selectMedications, selectDoses],
+  (medications, doses): DoseLog => ({ medications, doses }),
 );
 
 /** In all the user's families, also those that they have since lost. */

@@ -11,9 +11,9 @@ import { useSchemaForm, type SchemaForm } from '../forms/useSchemaForm.ts';
 import { useSelect, useStoreDispatch } from '../store/hooks.ts';
 import { useNow } from '../time/useNow.ts';
 import { logDose } from './logDose.ts';
-import { selectDoses } from './selectors.ts';
+import { selectDoseLog } from './selectors.ts';
 import {
-  useClashes,
+  clashesAt,
   useClashWarning,
   useLimitWarnings,
   type DoseWarning,
@@ -45,12 +45,13 @@ export const useDoseForm = ({ medication, onSaving, onClose }: DoseFormProps): D
   const [opened] = useState(medication);
   const [pickedAt, setPickedAt] = useState<Instant | null>(null);
   const [reported, setReported] = useState<Dose[]>([]);
+  const { medications, doses } = useSelect(selectDoseLog);
   // The dose's own record can arrive before the reply does, and must not warn about itself.
-  const doses = useSelect(selectDoses).filter(dose => dose.clientId !== clientId);
+  const log = { medications, doses: doses.filter(dose => dose.clientId !== clientId) };
 
   const givenAt = pickedAt ?? now - (now % MINUTE);
   const givenAtError = givenAt > now ? t('log.future') : undefined;
-  const clashes = useClashes(medication, doses, givenAt, reported);
+  const clashes = clashesAt(medication, log, givenAt, reported);
 
   const send = async (typed: z.output<typeof doseEntrySchema>): Promise<void> => {
     const confirmedDoseIds = clashes.map(({ id }) => id);
@@ -75,8 +76,8 @@ export const useDoseForm = ({ medication, onSaving, onClose }: DoseFormProps): D
 
   const typedAmount = useWatch({ control: schemaForm.form.control, name: 'amount' });
   const amount = amountField.safeParse(typedAmount).data ?? 0;
-  const clashWarning = useClashWarning(medication, doses, clashes);
-  const limitWarnings = useLimitWarnings(medication, doses, { opened, amount, givenAt });
+  const clashWarning = useClashWarning(medication, log, clashes);
+  const limitWarnings = useLimitWarnings(medication, log, { opened, amount, givenAt });
 
   return {
     ...schemaForm,

@@ -8,7 +8,7 @@ import {
   toInstant,
   warningWindow,
 } from '@twinporch/domain';
-import type { Dose, Instant, Medication } from '@twinporch/domain';
+import type { Dose, DoseLog, Instant, Medication } from '@twinporch/domain';
 import { useTranslation } from 'react-i18next';
 
 import { selectZone } from '../records/selectors.ts';
@@ -16,33 +16,32 @@ import { useSelect } from '../store/hooks.ts';
 import { formatAgo, formatDuration } from '../time/timeFormat.ts';
 import { useNow } from '../time/useNow.ts';
 import { useTimeFormat } from '../time/useTimeFormat.ts';
-import { selectMedications } from './selectors.ts';
 import { formatAmount, medicationTitle, timeAndDay, usualAmount } from './wording.ts';
 
 /** The key changes when there is something new to read, and not as the minutes pass. */
 export type DoseWarning = { key: string; title: string; text: string };
 
 /** The doses too close to `givenAt`, with those that the server reported and this phone lacks. */
-export const useClashes = (
+export const clashesAt = (
   medication: Medication,
-  doses: Dose[],
+  log: DoseLog,
   givenAt: Instant,
   reported: Dose[],
 ): Dose[] => {
-  const known = dosesTooClose(medication, useSelect(selectMedications), doses, givenAt);
-  const settled = [...known, ...doses.filter(dose => dose.errorAt)].map(dose => dose.clientId);
+  const known = dosesTooClose(medication, log, givenAt);
+  const settled = [...known, ...log.doses.filter(dose => dose.errorAt)].map(dose => dose.clientId);
   return [...known, ...reported.filter(dose => !settled.includes(dose.clientId))];
 };
 
 /** The next slot, unless a dose then would clash too: naming it would read as calling it safe. */
 const nextClearSlot = (
   medication: Medication,
-  doses: Dose[],
+  log: DoseLog,
   clashes: Dose[],
   now: Instant,
   zone: string,
 ): Instant | null => {
-  const slots = slotsIn(medication, doses, { start: now, end: now + DAY }, now, zone);
+  const slots = slotsIn(medication, log, { start: now, end: now + DAY }, now, zone);
   const next = slots.find(slot => slot.status === 'upcoming');
   if (!next) return null;
   const isClear = clashes.every(
@@ -54,7 +53,7 @@ const nextClearSlot = (
 /** Names every clashing dose, since a confirmation covers only what was shown. */
 export const useClashWarning = (
   medication: Medication,
-  doses: Dose[],
+  log: DoseLog,
   clashes: Dose[],
 ): DoseWarning | null => {
   const { t } = useTranslation('doses');
@@ -74,7 +73,7 @@ export const useClashWarning = (
     household: dose.household,
   });
   const { minGapHours } = medication;
-  const nextAt = nextClearSlot(medication, doses, clashes, now, zone);
+  const nextAt = nextClearSlot(medication, log, clashes, now, zone);
   const sentences = [
     t('warning.tooCloseText', factsOf(nearest)),
     ...others.map(dose => t('warning.alsoClose', factsOf(dose))),
@@ -101,13 +100,12 @@ type PlannedDose = {
 /** Warnings about the daily maximum, the usual amount, and an edit made since the sheet opened. */
 export const useLimitWarnings = (
   medication: Medication,
-  doses: Dose[],
+  log: DoseLog,
   { opened, amount, givenAt }: PlannedDose,
 ): DoseWarning[] => {
   const { t } = useTranslation('doses');
-  const medications = useSelect(selectMedications);
   const { name, doseAmount, doseUnit, maxDosesPerDay } = medication;
-  const count = dosesInBusiestDay(dosesOfMedicine(medication, medications, doses), givenAt);
+  const count = dosesInBusiestDay(dosesOfMedicine(medication, log), givenAt);
   const warnings: DoseWarning[] = [];
 
   if (maxDosesPerDay && count > maxDosesPerDay) {
