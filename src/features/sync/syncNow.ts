@@ -3,6 +3,7 @@ import { isAxiosError } from 'axios';
 import { refusalIn } from '../api/failure.ts';
 import { fetchChanges } from '../api/families.ts';
 import { removeEntry, selectFamilyQueue } from '../queue/entries.ts';
+import { requeueLostDoses } from '../queue/requeueLostDoses.ts';
 import { sendQueue } from '../queue/sendQueue.ts';
 import { keepChanges } from '../records/keepRecords.ts';
 import { refreshAccount } from '../session/chooseFamily.ts';
@@ -20,8 +21,13 @@ const catchUp =
 
     const since = before.records.overview?.revision ?? 0;
     const changes = await fetchChanges(network.http, familyId, since);
-    const { session } = getState();
-    if (session.familyId !== familyId || session.token !== token) return;
+    const isOnScreen = (): boolean =>
+      getState().session.familyId === familyId && getState().session.token === token;
+    if (changes.reset && isOnScreen()) {
+      const hasRequeued = await dispatch(requeueLostDoses(changes));
+      if (hasRequeued) dispatch(syncNow());
+    }
+    if (!isOnScreen()) return;
 
     await dispatch(keepChanges(changes, since));
     for (const entry of selectFamilyQueue(before)) {
