@@ -76,6 +76,8 @@ export const buildServer = async (
   const server = Fastify({
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: MAX_UPLOAD_MS,
+    // Left alone, Node allows a minute whatever `requestTimeout` says, and looks twice a minute.
+    http: { headersTimeout: MAX_UPLOAD_MS, connectionsCheckingInterval: 1000 },
     frameworkErrors: replyToError,
     trustProxy: settings.TRUSTED_PROXIES,
     logger: { level: settings.LOG_LEVEL, serializers: logSerializers },
