@@ -8,10 +8,12 @@ import { colours, MOTION_MS, sizes } from '../theme.ts';
 import { Heading } from './Heading.tsx';
 import { SheetLayer } from './SheetHost.tsx';
 import { useBackButton } from './useBackButton.ts';
+import { useFocusedFieldInView } from './useFocusedFieldInView.ts';
 
 export const InSheetContext = createContext(false);
 
 const SLIDE = { duration: MOTION_MS };
+const GRIP_HEIGHT = 24;
 
 const Scrim = (props: BottomSheetBackdropProps & { pressBehavior?: 'none' }) => (
   <BottomSheetBackdrop
@@ -45,6 +47,7 @@ type SheetProps = {
  */
 export const Sheet = ({ title, text, dragsByGripOnly, held, onClose, children }: SheetProps) => {
   const insets = useSafeAreaInsets();
+  const scrollView = useFocusedFieldInView(insets.top + GRIP_HEIGHT);
   useEffect(() => Keyboard.dismiss(), []);
   const dismiss = (): void => {
     if (!held) onClose();
@@ -67,7 +70,7 @@ export const Sheet = ({ title, text, dragsByGripOnly, held, onClose, children }:
         topInset={insets.top}
         onClose={onClose}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView ref={scrollView} keyboardShouldPersistTaps="handled">
           <View
             onAccessibilityEscape={dismiss}
             style={[styles.content, { paddingBottom: insets.bottom + sizes.gap }]}
@@ -92,7 +95,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: 40,
     height: 4,
-    margin: 10,
+    margin: (GRIP_HEIGHT - 4) / 2,
     borderRadius: 2,
     backgroundColor: colours.handle,
   },
