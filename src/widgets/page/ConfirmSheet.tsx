@@ -33,10 +33,15 @@ export const ConfirmSheet = ({
   });
 
   return (
-    <Sheet {...sheet}>
+    <Sheet {...sheet} held={confirm.busy}>
       {children}
       <Button look={look} label={confirmLabel} onPress={confirm.run} busy={confirm.busy} />
-      <Button look="quiet" label={cancelLabel ?? t('cancel')} onPress={sheet.onClose} />
+      <Button
+        look="quiet"
+        label={cancelLabel ?? t('cancel')}
+        onPress={sheet.onClose}
+        disabled={confirm.busy}
+      />
     </Sheet>
   );
 };
