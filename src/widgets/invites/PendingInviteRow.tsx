@@ -1,5 +1,6 @@
 import { dateAt, mayRevoke, toInstant, type Invite } from '@twinporch/domain';
 import Link from 'lucide-react-native/icons/link';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +13,7 @@ import { useTimeFormat } from '../../features/time/useTimeFormat.ts';
 import { dotted } from '../../features/translations/phrases.ts';
 import { neutralSwatch } from '../../shared/theme.ts';
 import { IconBadge } from '../../shared/ui/Badge.tsx';
-import { Button } from '../../shared/ui/Button.tsx';
+import { IconButton } from '../../shared/ui/IconButton.tsx';
 import { Row } from '../../shared/ui/Row.tsx';
 import { ConfirmSheet } from '../page/ConfirmSheet.tsx';
 
@@ -37,11 +38,10 @@ export const PendingInviteRow = ({ invite }: { invite: Invite }) => {
         })}
         control={
           mayRevoke(me, invite) && (
-            <Button
-              small
-              look="quiet"
-              label={t('revoke.label')}
-              spokenLabel={t('revoke.spoken', { title })}
+            <IconButton
+              icon={Trash}
+              colour="error"
+              label={t('revoke.label', { title })}
               onPress={() => setRevoking(true)}
             />
           )

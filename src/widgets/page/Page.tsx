@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colours, sizes } from '../../shared/theme.ts';
 import { IconButton } from '../../shared/ui/IconButton.tsx';
-import { Text } from '../../shared/ui/Text.tsx';
+import { Compact, Text } from '../../shared/ui/Text.tsx';
 import { Banners } from './Banners.tsx';
 
 export type PageProps = {
@@ -35,23 +35,25 @@ export const Page = ({ title, action, panel, flush, withoutBanners, children }: 
   return (
     <View style={styles.page}>
       <View style={[styles.panel, !flush && styles.hanging, { paddingTop: insets.top + 6 }]}>
-        <View style={[styles.bar, isFirst ? styles.firstBar : styles.backBar]}>
-          {!isFirst && (
-            <IconButton icon={ChevronLeft} label={t('back')} onPress={navigation.goBack} />
-          )}
-          <View style={styles.title}>
-            {typeof title === 'string' ? (
-              <Text role="heading" variant={isFirst ? 'title' : 'header'} numberOfLines={2}>
-                {title}
-              </Text>
-            ) : (
-              title
+        <Compact>
+          <View style={[styles.bar, isFirst ? styles.firstBar : styles.backBar]}>
+            {!isFirst && (
+              <IconButton icon={ChevronLeft} label={t('back')} onPress={navigation.goBack} />
             )}
+            <View style={styles.title}>
+              {typeof title === 'string' ? (
+                <Text role="heading" variant={isFirst ? 'title' : 'header'} numberOfLines={2}>
+                  {title}
+                </Text>
+              ) : (
+                title
+              )}
+            </View>
+            {action}
           </View>
-          {action}
-        </View>
-        {!withoutBanners && <Banners />}
-        {panel}
+          {!withoutBanners && <Banners />}
+          {panel}
+        </Compact>
       </View>
       {children}
     </View>

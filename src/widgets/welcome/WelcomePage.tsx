@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colours, sizes } from '../../shared/theme.ts';
 import { Mark } from '../../shared/ui/Mark.tsx';
-import { Text } from '../../shared/ui/Text.tsx';
+import { Compact, Text } from '../../shared/ui/Text.tsx';
 import { WelcomeGround } from '../../shared/ui/WelcomeGround.tsx';
 
 /** Room between the focused field and the keyboard, for an error and the main button. */
@@ -27,12 +27,14 @@ export const WelcomePage = ({ line, children }: { line: string; children: ReactN
       >
         <View style={[styles.hero, { marginTop: insets.top }]}>
           <Mark width={88} />
-          <Text variant="brand" colour="white" style={styles.name}>
-            {t('appName')}
-          </Text>
-          <Text variant="row" colour="white" centred>
-            {line}
-          </Text>
+          <Compact>
+            <Text variant="brand" colour="white" style={styles.name}>
+              {t('appName')}
+            </Text>
+            <Text variant="row" colour="white" centred>
+              {line}
+            </Text>
+          </Compact>
         </View>
         <View style={[styles.panel, { paddingBottom: insets.bottom + sizes.gap }]}>{children}</View>
       </KeyboardAwareScrollView>
