@@ -59,7 +59,6 @@ export const invitePageRoutes: Routes = async server => {
       const path = `invite/${encodeURIComponent(params.token)}`;
       return reply
         .type('text/html; charset=utf-8')
-        .header('cache-control', 'no-store')
         .send(invitePage(`twinporch://${path}`, `${server.settings.PUBLIC_URL}/${path}`));
     },
   );

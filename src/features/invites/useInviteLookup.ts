@@ -7,7 +7,7 @@ import { previewInvite } from '../api/invites.ts';
 import { useStoreDispatch } from '../store/hooks.ts';
 import { followInviteInto } from './heldInvite.ts';
 
-export type InviteLookup =
+type InviteLookup =
   | { state: 'loading' | 'unreachable' }
   | { state: 'pending'; invite: InvitePreview }
   /** `familyId` is there for someone who is a member of the invite's family. */

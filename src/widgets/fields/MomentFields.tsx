@@ -10,7 +10,7 @@ import { useServices } from '../../shared/device/ServicesContext.ts';
 import type { FieldProps } from '../../shared/ui/Field.tsx';
 import { PickerField } from '../../shared/ui/PickerField.tsx';
 
-export type MomentFieldProps<Value> = FieldProps & {
+type MomentFieldProps<Value> = FieldProps & {
   value: Value | null;
   onChange: (value: Value) => void;
   /** Makes the field optional: its picker offers "Clear". */
