@@ -27,7 +27,14 @@ const NOT_AN_EMAIL = 'Enter an email address, like you@example.com';
 const NOT_A_CODE = `Enter the ${SIGN_IN_CODE_DIGITS}-digit code`;
 
 /** A code as it is pasted or typed, reduced to its characters: "123 456" becomes "123456". */
-export const tidyCode = (typed: string): string => withAsciiDigits(typed).replace(/[\s-]/g, '');
+const tidyCode = (typed: string): string => withAsciiDigits(typed).replace(/[\s-]/g, '');
+
+/** Digits that do not fit after the code so far begin a new one, so a wrong code needs no erasing. */
+export const codeAfterTyping = (before: string, typed: string): string => {
+  const digits = withAsciiDigits(typed).replace(/\D/g, '');
+  const overflows = digits.length > SIGN_IN_CODE_DIGITS;
+  return (overflows ? digits.replace(before, '') : digits).slice(0, SIGN_IN_CODE_DIGITS);
+};
 
 export const codeRequestSchema = z.object({
   email: z

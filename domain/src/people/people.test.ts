@@ -1,7 +1,18 @@
+import { codeAfterTyping } from './account.ts';
 import { ageOn } from './child.ts';
 import { entitlementAfter, entitlementAt, trialDaysLeft } from './family.ts';
 import { inviteTokenIn } from './invite.ts';
 import { coloursOpenTo } from './member.ts';
+
+test.each([
+  ['a code pasted with a space is read whole', '', '123 456', '123456'],
+  ['a code in Arabic digits is read as the same code', '', '١٢٣٤٥٦', '123456'],
+  ['a code pasted after a wrong one takes its place', '111111', '111111654321', '654321'],
+  ['a code pasted after a false start takes its place', '65', '65654321', '654321'],
+  ['a digit typed after a whole code begins a new one', '111111', '1111116', '6'],
+])('%s', (_, before, typed, code) => {
+  expect(codeAfterTyping(before, typed)).toBe(code);
+});
 
 describe('an invite link', () => {
   const token = 'q1W-e2R_t3Y4u5I6o7P8a9S0d1F2g3H4j5K6l7Z8x9C';

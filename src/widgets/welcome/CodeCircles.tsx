@@ -1,4 +1,4 @@
-import { SIGN_IN_CODE_DIGITS, tidyCode } from '@twinporch/domain';
+import { codeAfterTyping, SIGN_IN_CODE_DIGITS } from '@twinporch/domain';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { colours } from '../../shared/theme.ts';
@@ -36,9 +36,7 @@ export const CodeCircles = ({ label, error, code, onChange }: CodeCirclesProps) 
         caretHidden
         selectionColor={colours.clear}
         value={code}
-        onChangeText={typed =>
-          onChange(tidyCode(typed).replace(/\D/g, '').slice(0, SIGN_IN_CODE_DIGITS))
-        }
+        onChangeText={typed => onChange(codeAfterTyping(code, typed))}
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>
