@@ -20,6 +20,9 @@ export type FamilySummary = { id: string; name: string; role: Role };
 
 export type Account = { user: User; families: FamilySummary[] };
 
+/** By family id: the revision at which what the user may see there last changed. */
+export type AccessRevisions = Record<string, number>;
+
 // Letters of any script, and none of the characters that would make a mail header mean more.
 const EMAIL_PATTERN =
   /^[\p{L}\p{M}\p{N}.!#$%&'*+/=?^_`{|}~-]+@[\p{L}\p{M}\p{N}-]+(\.[\p{L}\p{M}\p{N}-]+)+$/u;

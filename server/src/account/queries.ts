@@ -1,4 +1,4 @@
-import type { Account } from '@twinporch/domain';
+import type { AccessRevisions, Account } from '@twinporch/domain';
 
 import type { Database } from '../database/connect.ts';
 import type { Vault } from '../database/vault.ts';
@@ -41,4 +41,16 @@ export const readAccount = async (
     },
     families: families.map(row => ({ id: row.id, name: vault.open(row).name, role: row.role })),
   };
+};
+
+export const readAccessRevisions = async (
+  database: Database,
+  userId: string,
+): Promise<AccessRevisions> => {
+  const memberships = await database
+    .selectFrom('memberships')
+    .select(['familyId', 'accessRevision'])
+    .where('userId', '=', userId)
+    .execute();
+  return Object.fromEntries(memberships.map(row => [row.familyId, row.accessRevision]));
 };

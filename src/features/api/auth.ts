@@ -1,4 +1,4 @@
-import type { Account } from '@twinporch/domain';
+import type { AccessRevisions, Account } from '@twinporch/domain';
 
 import { bodyOf, type Http } from './http.ts';
 
@@ -14,6 +14,7 @@ export const answerCode = (http: Http, email: string, code: string): Promise<Sig
 export const closeSession = (http: Http, token: string): Promise<void> =>
   bodyOf(http.post('/auth/sign-out', {}, { headers: { Authorization: `Bearer ${token}` } }));
 
-export const fetchAccount = (http: Http): Promise<Account> => bodyOf(http.get('/me'));
+export const fetchAccount = (http: Http): Promise<Account & { accessRevisions: AccessRevisions }> =>
+  bodyOf(http.get('/me'));
 
 export const deleteAccount = (http: Http): Promise<void> => bodyOf(http.delete('/me'));

@@ -1,9 +1,9 @@
-import type { Account, Family } from '@twinporch/domain';
+import type { AccessRevisions, Account, Family } from '@twinporch/domain';
 import { t } from 'i18next';
 
 import { showToast } from '../../shared/ui/Toasts.tsx';
 import { fetchAccount } from '../api/auth.ts';
-import { dropFamiliesExcept } from '../records/cache.ts';
+import { dropFamiliesExcept, familyCache } from '../records/cache.ts';
 import { openCachedRecords } from '../records/keepRecords.ts';
 import type { Thunk } from '../store/store.ts';
 import { saveSession } from './savedSession.ts';
@@ -33,6 +33,19 @@ export const chooseFamily =
     await dispatch(rememberSession());
   };
 
+/** Only the family on screen syncs, so another's cache would keep a child who was taken away. */
+const dropOutdatedCaches =
+  (accessRevisions: AccessRevisions): Thunk =>
+  (_, getState, { cacheLock, storage }) =>
+    cacheLock.runExclusive(async () => {
+      for (const [familyId, accessRevision] of Object.entries(accessRevisions)) {
+        if (familyId === getState().session.familyId) continue;
+        const cache = familyCache(storage.cache, familyId);
+        const overview = await cache.readOverview();
+        if (overview && overview.revision < accessRevision) await cache.clear();
+      }
+    });
+
 const explainIfLost = (shown: Family | undefined, { families }: Account): void => {
   if (shown && !families.some(({ id }) => id === shown.id)) {
     showToast(t('families.lost', { ns: 'family', name: shown.name }));
@@ -44,7 +57,7 @@ export const refreshAccount =
   (wantedFamilyId?: string): Thunk =>
   async (dispatch, getState, { network }) => {
     const { token } = getState().session;
-    const account = await fetchAccount(network.http);
+    const { accessRevisions, ...account } = await fetchAccount(network.http);
     if (token !== getState().session.token) return;
 
     explainIfLost(getState().records.overview?.family, account);
@@ -52,6 +65,7 @@ export const refreshAccount =
     const familyId = wantedFamilyId ?? getState().session.familyId;
     const family = account.families.find(({ id }) => id === familyId) ?? account.families[0];
     await dispatch(chooseFamily(family?.id ?? null));
+    await dispatch(dropOutdatedCaches(accessRevisions));
   };
 
 /** Opens a family that the user has just founded or joined. */
