@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { distinct, toIso } from '@twinporch/domain';
 import type { CalendarChange, Draft, FamilyEvent } from '@twinporch/domain';
-import { sql, type Insertable } from 'kysely';
+import { sql, type Insertable, type RawBuilder } from 'kysely';
 import pg from 'pg';
 
 import type { Writer } from '../database/store.ts';
 import { invalid } from '../http/refusal.ts';
-import { announce } from '../live/broadcast.ts';
+import { announcement } from '../live/broadcast.ts';
 import type { EventTables } from './tables.ts';
 
 // A statement takes at most 65,535 values.
@@ -20,6 +20,11 @@ const stamped = ({ familyId, userId, now }: Writer, draft: Draft): FamilyEvent =
   updatedBy: userId,
   updatedAt: toIso(now),
 });
+
+const newsOf = ({ familyId }: Writer, events: FamilyEvent[]): RawBuilder<void> => {
+  const childIds = distinct(events.flatMap(event => event.childIds));
+  return announcement(familyId, 'event.changed', { childIds });
+};
 
 const rowOf = (
   { vault, revision }: Writer,
@@ -44,9 +49,15 @@ const insertEvents = async (writer: Writer, events: FamilyEvent[]): Promise<void
 
   await db
     .with('inserted', query => query.insertInto('events').values(rows))
-    .insertInto('eventChildren')
-    .columns(['familyId', 'eventId', 'childId'])
-    .expression(sql`select ${familyId}, * from unnest(${eventIds}::uuid[], ${childIds}::uuid[])`)
+    .with('links', query =>
+      query
+        .insertInto('eventChildren')
+        .columns(['familyId', 'eventId', 'childId'])
+        .expression(
+          sql`select ${familyId}, * from unnest(${eventIds}::uuid[], ${childIds}::uuid[])`,
+        ),
+    )
+    .selectNoFrom(newsOf(writer, events).as('news'))
     .execute()
     .catch(explainForeignChild);
 };
@@ -55,11 +66,15 @@ const insertEvents = async (writer: Writer, events: FamilyEvent[]): Promise<void
 const removeEvents = async (writer: Writer, events: FamilyEvent[]): Promise<void> => {
   const { db, familyId, revision } = writer;
   await sql`
-    with deleted as (delete from events where id = any(${events.map(({ id }) => id)}) returning id)
-    insert into deletions (family_id, revision, kind, record_id, child_ids, user_ids)
-    select ${familyId}, ${revision}, 'events', id,
-      array(select child_id from event_children where event_id = deleted.id), '{}'
-    from deleted
+    with deleted as (
+      delete from events where id = any(${events.map(({ id }) => id)}) returning id
+    ), withdrawn as (
+      insert into deletions (family_id, revision, kind, record_id, child_ids, user_ids)
+      select ${familyId}, ${revision}, 'events', id,
+        array(select child_id from event_children where event_id = deleted.id), '{}'
+      from deleted
+    )
+    select ${newsOf(writer, events)}
   `.execute(db);
 };
 
@@ -76,7 +91,5 @@ export const saveChange = async (
   for (let from = 0; from < saved.length; from += EVENTS_A_STATEMENT) {
     await insertEvents(writer, saved.slice(from, from + EVENTS_A_STATEMENT));
   }
-  const childIds = distinct([...change.replaced, ...saved].flatMap(event => event.childIds));
-  await announce(writer, 'event.changed', { childIds });
   return placed;
 };

@@ -1,7 +1,6 @@
 import { isParent, LAST_YEAR, planSchedule, spanOfDays } from '@twinporch/domain';
 import type { CustodySchedule, FamilyEvent } from '@twinporch/domain';
 
-import { checkOwnChildren } from '../children/checks.ts';
 import type { Writer } from '../database/store.ts';
 import { listMembers } from '../members/queries.ts';
 import { notAParent } from './checks.ts';
@@ -13,9 +12,7 @@ export const saveSchedule = async (
   writer: Writer,
   schedule: CustodySchedule,
 ): Promise<FamilyEvent[]> => {
-  const { familyId, timezone } = writer;
-  await checkOwnChildren(writer, schedule.childIds, 'childIds');
-
+  const { timezone } = writer;
   const members = await listMembers(writer);
   const nameOfParent = (parentId: string): string => {
     const parent = members.find(({ userId, role }) => userId === parentId && isParent(role));
