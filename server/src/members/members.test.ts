@@ -91,6 +91,20 @@ test("a removed member's open socket is told", async () => {
   expect(await line.hear('family.changed')).toMatchObject({ familyId: family.familyId });
 });
 
+test("a removed member's socket hears nothing more of a task that they finished", async () => {
+  const { alex, sam } = family;
+  const task = await addTask(family);
+  await sam.put(`/tasks/${task.id}/status`, { status: 'done' });
+  await remove(sam);
+  const line = await listenAs(world.server, sam);
+
+  await alex.delete(`/tasks/${task.id}`);
+  await sam.post('/auth/sign-out');
+  await line.closeCode;
+
+  expect(line.heard.map(message => message.type)).not.toContain('task.changed');
+});
+
 test('a removed member can be invited back', async () => {
   const { familyId, alex, sam } = family;
   await remove(sam);

@@ -36,6 +36,7 @@ language plpgsql security definer set search_path = public, pg_temp as $$ begin
 end $$;
 
 -- Tells the parents, the caregivers of the children and the named users that something changed.
+-- A named user who is no longer a member hears only news for everyone: that of their own removal.
 create function app.announce(
   family uuid, change_type text, everyone boolean, child_ids uuid[], user_ids uuid[]
 ) returns void
@@ -44,10 +45,10 @@ language plpgsql security definer set search_path = public, pg_temp as $$ begin
     'message', json_build_object('type', change_type, 'familyId', family),
     'userIds', array(
       select user_id from memberships
-        where family_id = family and (everyone or role <> 'caregiver')
+        where family_id = family and (everyone or role <> 'caregiver' or user_id = any(user_ids))
       union select user_id from caregiver_children
         where family_id = family and child_id = any(child_ids)
-      union select unnest(user_ids)
+      union select unnest(user_ids) where everyone
     )
   )::text);
 end $$;
