@@ -66,9 +66,9 @@ const lockFamily = async (db: Transaction<Tables>, target: Target): Promise<Lock
 export const checkEntitled = (
   family: Pick<Family, 'entitlement' | 'trialEndsAt'>,
   now: Instant,
+  message = 'This family needs a subscription to make changes. Doses can still be logged.',
 ): void => {
   if (entitlementAt(family, now) === 'expired') {
-    const message = 'This family needs a subscription to make changes. Doses can still be logged.';
     throw new Refusal(402, 'subscription_needed', message);
   }
 };

@@ -58,7 +58,7 @@ export const acceptInvite = async (
   const family = await raiseRevision(guest, familyId);
   // Read again under the family's lock, so that of two guests only the first finds it pending.
   const { id, role, childIds, inviter } = await findPendingInvite(guest, token);
-  checkEntitled(family, guest.now);
+  checkEntitled(family, guest.now, 'You can join once this family’s owner has subscribed.');
 
   const newcomer = { ...guest, ...family, familyId, role };
   const household = role === 'caregiver' ? inviter.household : defaultHousehold(displayName);
