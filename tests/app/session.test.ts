@@ -8,8 +8,8 @@ import { freshEmail, setUpWorld } from '../support/world.ts';
 
 const world = setUpWorld();
 
-const askForCode = async email => {
-  const phone = await openPhone(world);
+const askForCode = async (email, server = world.server) => {
+  const phone = await openPhone({ ...world, server });
   await phone.type('Email', email);
   await phone.press('Send code');
   return phone;
@@ -29,6 +29,16 @@ test('a mistyped address gets a message and stays in the field', async () => {
 
   expect(await phone.findByText('Enter an email address, like you@example.com')).toBeVisible();
   expect(phone.getByLabelText('Email')).toHaveDisplayValue('alex@example');
+});
+
+test('a code that could not be mailed says so', async () => {
+  const server = await world.startServer({ LOG_LEVEL: 'silent' });
+  world.inbox.setDown(true);
+
+  const phone = await askForCode(freshEmail(), server);
+
+  expect(await phone.findByText(/The email could not be sent/)).toBeOnTheScreen();
+  await server.close();
 });
 
 test('a wrong code shows the reason and stays on Sign in', async () => {

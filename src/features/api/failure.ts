@@ -8,9 +8,15 @@ export type Refusal<Details = unknown> = Details & {
   field?: string;
 };
 
-/** Null when the server gave no verdict: no network, a timeout, a 5xx, or a proxy's own page. */
-export const refusalIn = <Details>(error: unknown): Refusal<Details> | null => {
+/** Null when the server did not answer: no network, a timeout, or a proxy's own page. */
+export const answerIn = <Details>(error: unknown): Refusal<Details> | null => {
   if (!isAxiosError<Refusal<Details> | undefined>(error) || !error.response) return null;
   const { status, data } = error.response;
-  return status < 500 && data?.code ? { ...data, status } : null;
+  return data?.code ? { ...data, status } : null;
+};
+
+/** Also null for a 5xx, which is no verdict on the request. */
+export const refusalIn = <Details>(error: unknown): Refusal<Details> | null => {
+  const answer = answerIn<Details>(error);
+  return answer && answer.status < 500 ? answer : null;
 };

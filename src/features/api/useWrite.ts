@@ -5,13 +5,13 @@ import { useServices } from '../../shared/device/ServicesContext.ts';
 import { showToast } from '../../shared/ui/Toasts.tsx';
 import { useStoreDispatch } from '../store/hooks.ts';
 import { syncNow } from '../sync/syncNow.ts';
-import { refusalIn } from './failure.ts';
+import { answerIn } from './failure.ts';
 import type { Http } from './http.ts';
 
 type Write = <Result>(request: (http: Http) => Promise<Result>) => Promise<Result>;
 
 export const showFailure = (error: unknown): void =>
-  showToast(refusalIn(error)?.message ?? t('unreachable'), 'error');
+  showToast(answerIn(error)?.message ?? t('unreachable'), 'error');
 
 /** Sends a change and catches up, so that the store shows it by the time the promise resolves. */
 export const useWrite = (): Write => {
