@@ -1,4 +1,5 @@
 export * from './currentSchedule.ts';
+export * from './custodyNow.ts';
 export * from './days.ts';
 export * from './edits.ts';
 export * from './event.ts';

@@ -1,5 +1,5 @@
 import { distinct } from '../lists.ts';
-import { DAY, type Instant, type Span } from '../time/instants.ts';
+import type { Instant, Span } from '../time/instants.ts';
 import type { FamilyEvent } from './event.ts';
 import type { Occurrence } from './occurrences.ts';
 import { custodyTimeline, type Stay } from './timeline.ts';
@@ -17,8 +17,9 @@ export type Transfer = {
   reminderOffsetsMin: number[];
 };
 
-// Nearly every family has a transfer within the first of these, so the others are seldom expanded.
-const DAYS_TO_LOOK_AHEAD = [15, 90, 731];
+/** A block's location is where it starts. It does not say where a swap over it ends. */
+export const placeOfTransfer = ({ at, block }: Transfer): string =>
+  at === block.start ? block.event.location : '';
 
 /** The timeline has to begin before `from`, to show who had the children until then. */
 export const transfersAlong = (timeline: Stay[], from: Instant): Transfer[] => {
@@ -33,18 +34,15 @@ export const transfersAlong = (timeline: Stay[], from: Instant): Transfer[] => {
     if (at < from || fromParentId === toParentId) continue;
 
     const move = `${at} ${fromParentId} ${toParentId}`;
-    const siblings = transfers.get(move) ?? { block, childIds: [], reminderOffsetsMin: [] };
-    transfers.set(move, {
-      at,
-      fromParentId,
-      toParentId,
-      block: siblings.block,
-      childIds: [...siblings.childIds, childId],
-      reminderOffsetsMin: distinct([
-        ...siblings.reminderOffsetsMin,
-        ...block.event.reminderOffsetsMin,
-      ]),
-    });
+    const { reminderOffsetsMin } = block.event;
+    const shared = transfers.get(move);
+    if (shared) {
+      shared.childIds.push(childId);
+      shared.reminderOffsetsMin = distinct([...shared.reminderOffsetsMin, ...reminderOffsetsMin]);
+    } else {
+      const childIds = [childId];
+      transfers.set(move, { at, fromParentId, toParentId, childIds, block, reminderOffsetsMin });
+    }
   }
   return [...transfers.values()];
 };
@@ -55,16 +53,3 @@ export const transfersIn = (
   { start, end }: Span,
   zone: string,
 ): Transfer[] => transfersAlong(custodyTimeline(events, { start: start - 1, end }, zone), start);
-
-/** The first transfer after `now`, looking two years ahead. */
-export const nextTransfer = (
-  events: readonly FamilyEvent[],
-  now: Instant,
-  zone: string,
-): Transfer | null => {
-  for (const days of DAYS_TO_LOOK_AHEAD) {
-    const [transfer] = transfersIn(events, { start: now + 1, end: now + days * DAY }, zone);
-    if (transfer) return transfer;
-  }
-  return null;
-};

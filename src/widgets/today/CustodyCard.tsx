@@ -1,4 +1,4 @@
-import { MINUTE } from '@twinporch/domain';
+import { MINUTE, placeOfTransfer, type Transfer, type Whereabouts } from '@twinporch/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +13,12 @@ import { Tappable } from '../../shared/ui/Tappable.tsx';
 import { TransferLine, WhereaboutsLine } from './CustodyLines.tsx';
 import { HeaderCard } from './HeaderCard.tsx';
 
+/** One line can then say both where the children are and where they go. */
+const isStraightHandover = (transfer: Transfer, { childIds, parentId }: Whereabouts): boolean =>
+  parentId !== null &&
+  transfer.fromParentId === parentId &&
+  transfer.childIds.length === childIds.length;
+
 /** The next transfer, and who has each child until then. */
 export const CustodyCard = () => {
   const { t } = useTranslation('today');
@@ -24,7 +30,7 @@ export const CustodyCard = () => {
 
   const [next] = nextTransfers;
   const together = whereabouts.length === 1 ? whereabouts[0] : undefined;
-  const allMoveTogether = next && next.childIds.length === together?.childIds.length;
+  const fitsOneLine = next && together && isStraightHandover(next, together);
   const countdown =
     next && t('custody.countdown', { duration: formatDuration(next.at - thisMinute) });
 
@@ -38,9 +44,9 @@ export const CustodyCard = () => {
       <HeaderCard
         label={dotted(t('custody.nextTransfer'), countdown)}
         headline={next ? format.dayAndTime(next.at) : t('custody.noTransfer')}
-        text={allMoveTogether ? next.block.event.location : undefined}
+        text={fitsOneLine ? placeOfTransfer(next) : undefined}
       >
-        {allMoveTogether ? (
+        {fitsOneLine ? (
           <TransferLine transfer={next} whereabouts={together} />
         ) : (
           <>

@@ -1,4 +1,4 @@
-import type { Transfer } from '@twinporch/domain';
+import { placeOfTransfer, type Transfer, type Whereabouts } from '@twinporch/domain';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Minus from 'lucide-react-native/icons/minus';
 import type { ReactNode } from 'react';
@@ -8,7 +8,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { selectMe } from '../../features/records/selectors.ts';
 import { useNames } from '../../features/records/useNames.ts';
 import { useSelect } from '../../features/store/hooks.ts';
-import type { Whereabouts } from '../../features/today/useCustodyNow.ts';
+import { useTimeFormat } from '../../features/time/useTimeFormat.ts';
 import { neutralSwatch } from '../../shared/theme.ts';
 import { IconBadge } from '../../shared/ui/Badge.tsx';
 import { Icon } from '../../shared/ui/Icon.tsx';
@@ -25,10 +25,10 @@ const HomeBadge = ({ parentId }: { parentId: string | null }) =>
     <IconBadge icon={Minus} swatch={neutralSwatch} size={BADGE_SIZE} />
   );
 
-type LineProps = { title: string; detail: string; children: ReactNode };
+type LineProps = { title: string; detail: string; note?: string; children: ReactNode };
 
 /** Large text moves below the badges. */
-const Line = ({ title, detail, children }: LineProps) => {
+const Line = ({ title, detail, note, children }: LineProps) => {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.line}>
@@ -38,6 +38,7 @@ const Line = ({ title, detail, children }: LineProps) => {
           {title}
         </Text>
         {detail !== '' && <Text colour="white">{detail}</Text>}
+        {note !== undefined && <Text colour="white">{note}</Text>}
       </View>
     </View>
   );
@@ -55,11 +56,16 @@ const useWithWhom = (): ((whereabouts: Whereabouts) => string) => {
 };
 
 export const WhereaboutsLine = ({ whereabouts }: { whereabouts: Whereabouts }) => {
+  const { t } = useTranslation('today');
   const names = useNames();
+  const format = useTimeFormat();
   const withWhom = useWithWhom();
+  const { childIds, parentId, gapFrom } = whereabouts;
+  const until = gapFrom ? t('custody.until', { moment: format.moment(gapFrom) }) : undefined;
+
   return (
-    <Line title={names.children(whereabouts.childIds)} detail={withWhom(whereabouts)}>
-      <HomeBadge parentId={whereabouts.parentId} />
+    <Line title={names.children(childIds)} detail={withWhom(whereabouts)} note={until}>
+      <HomeBadge parentId={parentId} />
     </Line>
   );
 };
@@ -75,7 +81,7 @@ export const TransferLine = ({ transfer, whereabouts }: TransferLineProps) => {
   const names = useNames();
   const withWhom = useWithWhom();
   const me = useSelect(selectMe);
-  const { fromParentId, toParentId, childIds, block } = transfer;
+  const { fromParentId, toParentId, childIds } = transfer;
 
   const title = t(toParentId === me.userId ? 'custody.toYou' : 'custody.toParent', {
     count: childIds.length,
@@ -83,7 +89,7 @@ export const TransferLine = ({ transfer, whereabouts }: TransferLineProps) => {
     name: names.person(toParentId),
   });
   return (
-    <Line title={title} detail={whereabouts ? withWhom(whereabouts) : block.event.location}>
+    <Line title={title} detail={whereabouts ? withWhom(whereabouts) : placeOfTransfer(transfer)}>
       <HomeBadge parentId={fromParentId} />
       <Icon icon={ArrowRight} colour="white" size={18} />
       <HomeBadge parentId={toParentId} />
