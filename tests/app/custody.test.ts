@@ -1,4 +1,5 @@
 import { addAlexsWeekend, addEvent, openCalendar } from '../support/calendar.ts';
+import { openPhone } from '../support/phone.tsx';
 import { foundFamily, gatherRiveras } from '../support/riveras.ts';
 import { setUpWorld } from '../support/world.ts';
 
@@ -70,6 +71,19 @@ test('a swap from a block’s detail goes to the other parent and leaves the blo
   expect(await phone.findByText('With Sam')).toBeVisible();
   expect(phone.queryByText('With Alex')).toBeNull();
   expect((await riveras.changesFor(riveras.alex)).events).toContainEqual(weekend);
+});
+
+test('a later transfer time leaves the block’s end where it is', async () => {
+  const riveras = await gatherRiveras(world);
+  await addAlexsWeekend(riveras);
+  const phone = await openPhone(world, riveras.alex);
+  await phone.press(/Next transfer/);
+  await phone.press('Edit');
+
+  await phone.pick('Transfer time', '18:00');
+
+  expect(await phone.findByLabelText('Transfer time, 6:00 PM')).toBeVisible();
+  expect(phone.getByLabelText('Ends at, 5:00 PM')).toBeVisible();
 });
 
 test('a day says its transfer, its events and who has the chosen child', async () => {

@@ -53,6 +53,14 @@ describe('editing this occurrence', () => {
   });
 });
 
+test('a one-off block that is edited into a swap stays under it', () => {
+  const weekend = aBlock('sam', '2027-01-08 17:00', '2027-01-10 17:00');
+
+  const change = planMove(weekend, 'all', '2027-01-08', '2027-01-09 10:00', { isSwap: true });
+
+  expect(change).toMatchObject({ placed: [{ id: null, isSwap: true }], replaced: [] });
+});
+
 describe('editing this and following', () => {
   test('leaves the earlier ones, and a later deletion stays', () => {
     const change = planMove(withoutThe21st, 'following', '2027-01-14', '2027-01-12 16:00');

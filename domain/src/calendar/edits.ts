@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { dateField } from '../fields.ts';
 import { distinct } from '../lists.ts';
 import { plusDays, toDayNumber, type PlainDate } from '../time/dates.ts';
+import { isRegularBlock } from './event.ts';
 import type { CalendarChange, Draft, EventFields, FamilyEvent } from './event.ts';
 import { nextDayInStep, seriesOf, wallSpanOn, type Series } from './series.ts';
 import { everOccurs, openingDay, stoppedBefore, timingFrom } from './timing.ts';
@@ -95,7 +96,7 @@ export const planEdit = (
   zone: string,
 ): CalendarChange => {
   // A swap lies over the regular schedule, which has to be whole again when the swap is deleted.
-  if (event.rrule && scope === 'this' && fields.isSwap) return planNewEvent(fields);
+  if (date && isRegularBlock(event) && fields.isSwap) return planNewEvent(fields);
 
   const edited =
     event.rrule && date

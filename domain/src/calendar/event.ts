@@ -51,4 +51,10 @@ export type CalendarChange = {
   replaced: FamilyEvent[];
 };
 
+export const isCustodyBlock = ({ type }: Pick<FamilyEvent, 'type'>): boolean => type === 'custody';
+
+/** A block of the schedule itself, which a swap can lie over. */
+export const isRegularBlock = (event: EventFields): boolean =>
+  isCustodyBlock(event) && !event.isSwap;
+
 export const custodyTitle = (parentName: string): string => `With ${parentName}`;

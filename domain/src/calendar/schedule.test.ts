@@ -5,7 +5,9 @@ import { at, NEW_YORK } from '../../../tests/support/time.ts';
 import { daysFrom, plusDays } from '../time/dates.ts';
 import { spanOfDays } from '../time/zones.ts';
 import { currentSchedule, mondayOf } from './currentSchedule.ts';
-import { planNewEvent } from './edits.ts';
+import { planDeletion, planEdit, planNewEvent } from './edits.ts';
+import { fieldsOfForm, formOfOccurrence } from './eventForm.ts';
+import { occurrencesIn } from './occurrences.ts';
 import { findOverlap } from './overlap.ts';
 import { custodyTimeline, parentAt } from './timeline.ts';
 
@@ -131,6 +133,43 @@ describe('whatever schedules, blocks and swaps came before', () => {
 
       expect(staysOf('mia', after, past)).toEqual(staysOf('mia', before, past));
       expect(staysOf('leo', after, SPRING)).toEqual(staysOf('leo', before, SPRING));
+    });
+    fc.assert(holds, SEEDED);
+  });
+
+  const aScope = fc.constantFrom('this', 'following', 'all');
+  const anOpenedBlock = aCalendar
+    .filter(events => events.length > 0)
+    .chain(events =>
+      fc.constantFrom(...occurrencesIn(events, SPRING, NEW_YORK)).map(block => ({ events, block })),
+    );
+
+  test('a block saved unchanged, in any scope, clashes with nothing and moves no stay', () => {
+    const holds = fc.property(anOpenedBlock, aScope, ({ events, block }, scope) => {
+      const fields = fieldsOfForm(formOfOccurrence(block, NEW_YORK), NEW_YORK);
+
+      const change = planEdit(block.event, fields, { scope, date: block.date }, NEW_YORK);
+
+      expect(findOverlap(events, change, NEW_YORK)).toBeNull();
+      expect(staysOf('mia', afterChange(events, change), SPRING)).toEqual(
+        staysOf('mia', events, SPRING),
+      );
+    });
+    fc.assert(holds, SEEDED);
+  });
+
+  test('a deletion takes the occurrences in its scope and no others', () => {
+    const namesOf = blocks => blocks.map(({ event, date }) => `${event.id} ${date}`).sort();
+    const holds = fc.property(anOpenedBlock, aScope, ({ events, block }, scope) => {
+      const isInScope = ({ event, date }) =>
+        event === block.event &&
+        { this: date === block.date, following: date >= block.date, all: true }[scope];
+
+      const change = planDeletion(block.event, { scope, date: block.date }, NEW_YORK);
+
+      expect(namesOf(occurrencesIn(afterChange(events, change), SPRING, NEW_YORK))).toEqual(
+        namesOf(occurrencesIn(events, SPRING, NEW_YORK).filter(each => !isInScope(each))),
+      );
     });
     fc.assert(holds, SEEDED);
   });

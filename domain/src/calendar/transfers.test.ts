@@ -1,7 +1,6 @@
 import { aBlock, wallText, withSchedule } from '../../../tests/support/events.ts';
 import { at, NEW_YORK } from '../../../tests/support/time.ts';
 import { spanOfDays } from '../time/zones.ts';
-import { WEEKLY } from './repeat.ts';
 import { parentAt } from './timeline.ts';
 import { placeOfTransfer, transfersIn } from './transfers.ts';
 

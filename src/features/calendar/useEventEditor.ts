@@ -3,10 +3,18 @@ import {
   eventFormSchema,
   fieldsOfForm,
   findOverlap,
+  isRegularBlock,
   planEdit,
   planNewEvent,
 } from '@twinporch/domain';
-import type { EventFields, EventForm, FamilyEvent, Overlap, PlainDate } from '@twinporch/domain';
+import type {
+  EventFields,
+  EventForm,
+  FamilyEvent,
+  Occurrence,
+  Overlap,
+  PlainDate,
+} from '@twinporch/domain';
 import { t } from 'i18next';
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
@@ -31,6 +39,8 @@ export type EventEditor = EditorControls & {
   values: EventForm;
   change: (values: Partial<EventForm>) => void;
   overlap: Overlap | null;
+  /** The regular block that is being edited. It stays as it is if the edit becomes a swap. */
+  regularBlock: Occurrence | null;
   /** What happened to the event on another phone since the editor opened. */
   meanwhile: 'gone' | { changedBy: string } | null;
 };
@@ -108,6 +118,7 @@ export const useEventEditor = (params: Routes['EventEditor']): EventEditor => {
       if (form.formState.isSubmitted) form.trigger();
     },
     overlap: sent ? null : overlapOf(fieldsOfForm(values, zone)),
+    regularBlock: event && isRegularBlock(event) ? occurrence : null,
     meanwhile: sent ? null : newsOf(opened, event),
   };
 };

@@ -1,3 +1,4 @@
+import { isRegularBlock } from '@twinporch/domain';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -50,9 +51,7 @@ export const EventDetailScreen = ({ route }: ScreenProps<'EventDetail'>) => {
     >
       <Sections>
         <EventHeading event={event} />
-        {event.type === 'custody' && !event.isSwap && (
-          <SwapsOverBlock block={occurrence} canAdd={canEdit} />
-        )}
+        {isRegularBlock(event) && <SwapsOverBlock block={occurrence} canAdd={canEdit} />}
         <EventFacts occurrence={occurrence} />
         {event.notes !== '' && (
           <Group title={t('editor.notes')}>

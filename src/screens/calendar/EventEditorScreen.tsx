@@ -53,7 +53,7 @@ export const EventEditorScreen = ({ route: { params } }: ScreenProps<'EventEdito
   return (
     <EditorPage title={t(`editor.${purpose}`)} editor={editor} panel={news}>
       <WhatSection editor={editor} isNew={purpose === 'new'} />
-      <WhenSection editor={editor} />
+      <WhenSection editor={editor} isNew={purpose === 'new'} />
       {purpose !== 'this' && !values.isSwap && <RepeatSection editor={editor} />}
       <FormSection>
         <FormText {...optional} name="location" label={t('editor.location')} />

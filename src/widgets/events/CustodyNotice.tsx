@@ -8,10 +8,11 @@ import { Button } from '../../shared/ui/Button.tsx';
 import { Notice } from '../../shared/ui/Notice.tsx';
 
 /** How the block in the editor sits with the others: in their way, or over them as a swap. */
-export const CustodyNotice = ({ editor: { overlap, values, change } }: { editor: EventEditor }) => {
+export const CustodyNotice = ({ editor }: { editor: EventEditor }) => {
   const { t } = useTranslation('calendar');
   const names = useNames();
   const wording = useWording();
+  const { overlap, regularBlock, values, change } = editor;
 
   if (overlap) {
     const { block, childIds, withItself } = overlap;
@@ -36,16 +37,23 @@ export const CustodyNotice = ({ editor: { overlap, values, change } }: { editor:
     );
   }
 
+  if (!values.isSwap) return null;
+
+  const text = regularBlock
+    ? t('swap.blockStays', {
+        parent: names.person(regularBlock.event.custodyParentId),
+        start: wording.dateAndTime(regularBlock.start),
+        end: wording.dateAndTime(regularBlock.end),
+      })
+    : t('swap.text');
   return (
-    values.isSwap && (
-      <Notice tone="accent" icon={ArrowLeftRight} title={t('swap.title')} text={t('swap.text')}>
-        <Button
-          small
-          look="onTint"
-          label={t('swap.undo')}
-          onPress={() => change({ isSwap: false })}
-        />
-      </Notice>
-    )
+    <Notice tone="accent" icon={ArrowLeftRight} title={t('swap.title')} text={text}>
+      <Button
+        small
+        look="onTint"
+        label={t('swap.undo')}
+        onPress={() => change({ isSwap: false })}
+      />
+    </Notice>
   );
 };

@@ -1,4 +1,4 @@
-import { timesMovedTo } from '@twinporch/domain';
+import { timesMovedTo, type WallTime } from '@twinporch/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,11 +13,16 @@ import { ZoneNote } from '../time/ZoneNote.tsx';
 import { CustodyNotice } from './CustodyNotice.tsx';
 
 /** An event's start and end. A custody block's start is its transfer time. */
-export const WhenSection = ({ editor }: { editor: EventEditor }) => {
+export const WhenSection = ({ editor, isNew }: { editor: EventEditor; isNew: boolean }) => {
   const { t } = useTranslation('calendar');
   const { values, change, form } = editor;
   const { errors } = form.formState;
   const isCustody = values.type === 'custody';
+
+  // A block on the calendar ends at the next transfer, which does not move with this one.
+  const keepsEnd = isCustody && !isNew;
+  const startAt = (startTime: WallTime): void =>
+    change(keepsEnd ? { startTime } : timesMovedTo(values.startDate, startTime, values));
 
   return (
     <FormSection>
@@ -44,7 +49,7 @@ export const WhenSection = ({ editor }: { editor: EventEditor }) => {
           <TimeField
             label={t(isCustody ? 'editor.transferTime' : 'editor.startsAt')}
             value={values.startTime}
-            onChange={time => change(timesMovedTo(values.startDate, time, values))}
+            onChange={startAt}
           />
         )}
       </Columns>
