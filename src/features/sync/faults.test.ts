@@ -13,9 +13,13 @@ import { logDose } from '../doses/logDose.ts';
 import { queueStatus } from '../tasks/queueStatus.ts';
 
 const world = setUpWorld();
+beforeAll(() => {
+  world.server.log.level = 'silent';
+});
 
 const STEP_COUNT = 120;
 const TASK_COUNT = 20;
+const LONGER_THAN_ANY_BACKOFF = { timeout: 60_000 };
 
 const arrive = (_, send) => send();
 const arriveTwice = (_, send) => send().then(send);
@@ -110,7 +114,7 @@ const untilPhonesAgree = ({ phones, stored }) =>
     const { doses, tasks } = await stored();
     const picture = { queue: [], doses: byId(doses), tasks: byId(tasks) };
     expect(phones.map(pictureOn)).toEqual([picture, picture, picture]);
-  });
+  }, LONGER_THAN_ANY_BACKOFF);
 
 describe.each([1, 2])('with seed %d', seed => {
   let scene;
