@@ -19,6 +19,8 @@ export type Deletion = { kind: 'events' | 'tasks'; id: string };
 /** What happened in a family after some revision, as one member may see it. */
 export type Changes = {
   revision: number;
+  /** By the server's clock, so that a phone can tell how far off its own is. */
+  readAt: IsoInstant;
   /** The reply holds everything, and replaces what the phone had. */
   reset: boolean;
   family: Family;

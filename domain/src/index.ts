@@ -6,6 +6,7 @@ export * from './lists.ts';
 export * from './people/index.ts';
 export * from './reminders/index.ts';
 export * from './tasks/index.ts';
+export * from './time/clockLag.ts';
 export * from './time/dates.ts';
 export * from './time/instants.ts';
 export * from './time/zones.ts';

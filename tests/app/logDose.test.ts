@@ -1,5 +1,6 @@
 import { fireEvent } from '@testing-library/react-native';
 
+import { createFakeClock } from '../../dev/standIns/clock.ts';
 import { dropRequest } from '../../dev/standIns/network.ts';
 import { addMedication, AMOXICILLIN, doseOf } from '../support/doses.ts';
 import { launchOn, openPhone } from '../support/phone.tsx';
@@ -139,6 +140,32 @@ test('started again offline, the sheet counts the queued dose and says when it l
 
   expect(await restarted.findByText('Dose already logged at 9:00 AM by Rosa')).toBeOnTheScreen();
   expect(await restarted.findByText('This phone last synced at 9:00 AM')).toBeOnTheScreen();
+});
+
+test('back from the background, the sheet says that it is checking until it has caught up', async () => {
+  const { phone } = await openSheet();
+  await phone.untilGone(/^Checking whether/);
+  let letThrough;
+  const held = new Promise(resolve => (letThrough = resolve));
+  phone.device.network.interfere(/changes/, (_, send) => held.then(send));
+
+  phone.device.setAppState('background');
+  phone.device.setAppState('active');
+
+  expect(await phone.findByText(/^Checking whether another home/)).toBeOnTheScreen();
+  letThrough();
+  await phone.untilGone(/^Checking whether/);
+});
+
+test('a phone whose clock is five hours slow still warns of a dose just given', async () => {
+  const { phone } = await openSheet({}, ['08:55']);
+  phone.quit();
+
+  const slowPhone = launchOn({ ...phone.device, clock: createFakeClock(at('04:00')) });
+  await slowPhone.press('Log dose');
+
+  expect(await slowPhone.findByText('Dose already logged at 8:55 AM by Sam')).toBeOnTheScreen();
+  expect(slowPhone.getByText('Today, 9:00 AM')).toBeOnTheScreen();
 });
 
 test('a session that ends while the sheet is open leads to Sign in, with the dose kept', async () => {

@@ -1,4 +1,4 @@
-import type { Changes } from '@twinporch/domain';
+import { toIso, type Changes } from '@twinporch/domain';
 
 import { childrenSince } from '../children/queries.ts';
 import type { Reader } from '../database/store.ts';
@@ -26,6 +26,7 @@ export const readChanges = async (reader: Reader, asked: Cursor): Promise<Change
 
   return {
     revision,
+    readAt: toIso(reader.now),
     reset,
     family,
     ...(await peopleSince(reader, cursor)),

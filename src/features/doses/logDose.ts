@@ -6,17 +6,17 @@ import { writeEntry } from '../queue/queueStorage.ts';
 import { finalRefusalIn } from '../queue/sendQueue.ts';
 import { selectMe } from '../records/selectors.ts';
 import type { Thunk } from '../store/store.ts';
+import { correctedNow } from '../sync/clockLag.ts';
 import { serverMissed } from '../sync/connectionSlice.ts';
 import { syncNow } from '../sync/syncNow.ts';
 
 type DoseEntry = Pick<Dose, 'clientId' | 'givenAt' | 'amount' | 'note' | 'confirmedDoseIds'>;
 
-type LogOutcome =
-  { kind: 'saved' | 'queued' } | { kind: 'unsaved' } | { kind: 'tooClose'; doses: Dose[] };
+type LogOutcome = { kind: 'saved' | 'queued' | 'unsaved' } | { kind: 'tooClose'; doses: Dose[] };
 
 const draftDose =
   (medication: Medication, entry: DoseEntry): Thunk<Dose> =>
-  (_, getState, { clock }) => {
+  (dispatch, getState) => {
     const me = selectMe(getState());
     return {
       ...entry,
@@ -29,7 +29,7 @@ const draftDose =
       givenBy: me.userId,
       giverName: me.displayName,
       household: me.household,
-      createdAt: toIso(clock.now()),
+      createdAt: toIso(dispatch(correctedNow())),
       doubleDoseIds: [],
       errorBy: null,
       errorAt: null,

@@ -2,9 +2,9 @@ import { DAY, historyKey, monthOf, newestFirst, RECENT_DOSE_DAYS, toIso } from '
 import type { Dose } from '@twinporch/domain';
 import { useEffect, useMemo, useState } from 'react';
 
-import { useServices } from '../../shared/device/ServicesContext.ts';
 import type { HistoryScope } from '../api/doses.ts';
 import { useSelect, useStoreDispatch } from '../store/hooks.ts';
+import { correctedNow } from '../sync/clockLag.ts';
 import { BEFORE_FIRST_DOSE, isInScope, loadOlderDoses, selectCompleteFrom } from './history.ts';
 import { isOnlyOnThisPhone, selectDoses } from './selectors.ts';
 
@@ -23,11 +23,12 @@ const SCREENFUL = 10;
 
 export const useDoseHistory = ({ childId, medicationId }: HistoryScope): DoseHistory => {
   const dispatch = useStoreDispatch();
-  const { clock } = useServices();
   const allDoses = useSelect(selectDoses);
   const scope = useMemo(() => ({ childId, medicationId }), [childId, medicationId]);
   const completeFrom = useSelect(state => historyKey(selectCompleteFrom(state, scope)));
-  const [recentMonth] = useState(() => monthOf(toIso(clock.now() - RECENT_DOSE_DAYS * DAY)));
+  const [recentMonth] = useState(() =>
+    monthOf(toIso(dispatch(correctedNow()) - RECENT_DOSE_DAYS * DAY)),
+  );
   const [readings, setReadings] = useState<Record<string, Reading>>({});
 
   const scopeId = medicationId ?? childId;

@@ -2,6 +2,7 @@ import { DAY, latestDoses, monthOf, RECENT_DOSE_DAYS, toIso } from '@twinporch/d
 import type { Changes, PlainMonth } from '@twinporch/domain';
 
 import type { Thunk } from '../store/store.ts';
+import { correctedNow } from '../sync/clockLag.ts';
 import { familyCache, type FamilyCache } from './cache.ts';
 import { overviewAfter, type ShelvedKind } from './records.ts';
 import { cacheOpened, changesArrived, shelvesOpened } from './recordsSlice.ts';
@@ -20,33 +21,31 @@ export const withCache =
   };
 
 /** Fills the store with the recent and coming records of the family on screen. */
-export const openCachedRecords =
-  (): Thunk =>
-  (dispatch, _, { clock }) =>
-    dispatch(
-      withCache(async (cache, isOnScreen) => {
-        const from = monthOf(toIso(clock.now() - RECENT_DOSE_DAYS * DAY));
-        const [overview, events, tasks, medications, doses, lastDoses] = await Promise.all([
-          cache.readOverview(),
-          cache.readShelves('events', from),
-          cache.readShelves('tasks', from),
-          cache.readShelves('medications', from),
-          cache.readShelves('doses', from),
-          cache.readLastDoses(),
-        ]);
-        if (!overview || !isOnScreen()) return;
-        dispatch(
-          cacheOpened({
-            overview,
-            from,
-            events,
-            tasks,
-            medications,
-            doses: [...lastDoses, ...doses],
-          }),
-        );
-      }),
-    );
+export const openCachedRecords = (): Thunk => dispatch =>
+  dispatch(
+    withCache(async (cache, isOnScreen) => {
+      const from = monthOf(toIso(dispatch(correctedNow()) - RECENT_DOSE_DAYS * DAY));
+      const [overview, events, tasks, medications, doses, lastDoses] = await Promise.all([
+        cache.readOverview(),
+        cache.readShelves('events', from),
+        cache.readShelves('tasks', from),
+        cache.readShelves('medications', from),
+        cache.readShelves('doses', from),
+        cache.readLastDoses(),
+      ]);
+      if (!overview || !isOnScreen()) return;
+      dispatch(
+        cacheOpened({
+          overview,
+          from,
+          events,
+          tasks,
+          medications,
+          doses: [...lastDoses, ...doses],
+        }),
+      );
+    }),
+  );
 
 /** Brings the records that mattered in or after a month from the disk into the store. */
 export const openShelves =
@@ -80,11 +79,15 @@ export const findOlderShelf =
 /** Takes the changes after revision `since` into the store and the cache. */
 export const keepChanges =
   (changes: Changes, since: number): Thunk =>
-  (dispatch, getState, { clock }) =>
+  (dispatch, getState) =>
     dispatch(
       withCache(async (cache, isOnScreen) => {
         if (!isOnScreen()) return;
-        const overview = overviewAfter(getState().records.overview, changes, clock.now());
+        const overview = overviewAfter(
+          getState().records.overview,
+          changes,
+          dispatch(correctedNow()),
+        );
         dispatch(changesArrived({ changes, overview }));
         const lastDoses =
           changes.doses.length > 0

@@ -9,7 +9,10 @@ export type ShelvedKind = (typeof SHELVED_KINDS)[number];
 export type Shelved = Pick<Changes, ShelvedKind>;
 
 /** The rest of what the phone knows of a family. It stays small, so it is kept whole. */
-export type Overview = Omit<Changes, ShelvedKind | 'reset' | 'deletions' | 'notificationPrefs'> & {
+export type Overview = Omit<
+  Changes,
+  ShelvedKind | 'readAt' | 'reset' | 'deletions' | 'notificationPrefs'
+> & {
   notificationPrefs: NonNullable<Changes['notificationPrefs']>;
   syncedAt: Instant;
   /** By child or medication id: how far before `dosesFrom` its doses have been paged in. */

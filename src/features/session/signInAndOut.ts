@@ -3,12 +3,14 @@ import { readQueue } from '../queue/queueStorage.ts';
 import { queueRestored } from '../queue/queueSlice.ts';
 import { openCachedRecords } from '../records/keepRecords.ts';
 import type { Thunk } from '../store/store.ts';
+import { restoreClockLag } from '../sync/clockLag.ts';
 import { readSavedSession, saveSession, type SavedSession } from './savedSession.ts';
 import { launchFinished, signedIn, signedOut } from './sessionSlice.ts';
 
 const enterSession =
   (token: string, session: SavedSession): Thunk =>
   async (dispatch, _, { storage }) => {
+    await dispatch(restoreClockLag());
     dispatch(queueRestored(await readQueue(storage.queue, session.account.user.id)));
     dispatch(signedIn({ token, ...session }));
     await dispatch(openCachedRecords());

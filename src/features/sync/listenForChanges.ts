@@ -1,6 +1,6 @@
 import { forgetSession } from '../session/signInAndOut.ts';
 import type { Thunk } from '../store/store.ts';
-import { serverMissed } from './connectionSlice.ts';
+import { fellBehind, serverMissed } from './connectionSlice.ts';
 import { openLiveLink } from './liveLink.ts';
 import { syncNow } from './syncNow.ts';
 
@@ -23,6 +23,7 @@ export const listenForChanges =
     // The old socket may be dead without having closed, so do not wait for its heartbeat.
     const startAfresh = (): void => {
       link.reconnect();
+      dispatch(fellBehind());
       dispatch(syncNow());
     };
     const stopWatchingNetwork = network.onConnectedChange(isConnected => {

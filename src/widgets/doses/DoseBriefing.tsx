@@ -1,14 +1,10 @@
 import { isCurrentMedication, type Medication } from '@twinporch/domain';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { DoseWarning } from '../../features/doses/useDoseWarnings.ts';
-import { timeAndDay, usualAmount } from '../../features/doses/wording.ts';
-import { selectOverview, selectZone } from '../../features/records/selectors.ts';
+import { usualAmount } from '../../features/doses/wording.ts';
 import { useNames } from '../../features/records/useNames.ts';
-import { useSelect } from '../../features/store/hooks.ts';
-import { selectIsOffline } from '../../features/sync/connectionSlice.ts';
 import { useToday } from '../../features/time/useNow.ts';
 import { useTimeFormat } from '../../features/time/useTimeFormat.ts';
 import { dotted } from '../../features/translations/phrases.ts';
@@ -17,20 +13,7 @@ import { Notice } from '../../shared/ui/Notice.tsx';
 import { Text } from '../../shared/ui/Text.tsx';
 import { LastDoseLines } from './LastDoseLines.tsx';
 import { MedicationBadge } from './MedicationBadge.tsx';
-
-const OfflineNotice = () => {
-  const { t } = useTranslation('doses');
-  const syncedAt = useSelect(state => selectOverview(state).syncedAt);
-  const time = timeAndDay(syncedAt, useSelect(selectZone), useTimeFormat());
-  return (
-    <Notice
-      tone="accent"
-      icon={CloudOff}
-      title={t('log.offline', { time })}
-      text={t('log.offlineText')}
-    />
-  );
-};
+import { BehindNotice, WrongClockNotice } from './SyncNotices.tsx';
 
 const EndedNotice = ({ medication: { active, endDate } }: { medication: Medication }) => {
   const { t } = useTranslation('doses');
@@ -48,7 +31,6 @@ type DoseBriefingProps = { medication: Medication; warnings: DoseWarning[] };
 export const DoseBriefing = ({ medication, warnings }: DoseBriefingProps) => {
   const { t } = useTranslation('doses');
   const child = useNames().children([medication.childId]);
-  const isOffline = useSelect(selectIsOffline);
   const isCurrent = isCurrentMedication(medication, useToday());
 
   return (
@@ -72,7 +54,8 @@ export const DoseBriefing = ({ medication, warnings }: DoseBriefingProps) => {
         <Notice key={key} tone="warning" title={title} text={text} />
       ))}
       {!isCurrent && <EndedNotice medication={medication} />}
-      {isOffline && <OfflineNotice />}
+      <BehindNotice />
+      <WrongClockNotice />
       <View style={styles.inset}>
         <LastDoseLines medication={medication} />
       </View>
