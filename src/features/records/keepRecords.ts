@@ -5,19 +5,26 @@ import type { Thunk } from '../store/store.ts';
 import { correctedNow } from '../sync/clockLag.ts';
 import { familyCache, type FamilyCache } from './cache.ts';
 import { overviewAfter, type ShelvedKind } from './records.ts';
-import { cacheOpened, changesArrived, shelvesOpened } from './recordsSlice.ts';
+import { cacheLost, cacheOpened, changesArrived, shelvesOpened } from './recordsSlice.ts';
 
 /** `isOnScreen` turns false if the user signs out or switches family while the disk is busy. */
 type CacheWork = (cache: FamilyCache, isOnScreen: () => boolean) => Promise<void>;
 
+/** A cache with a damaged value is dropped whole, since the rest would give wrong answers. */
 export const withCache =
   (work: CacheWork): Thunk =>
-  async (_, getState, { cacheLock, storage }) => {
+  async (dispatch, getState, { cacheLock, storage }) => {
     const { familyId, token } = getState().session;
     if (!familyId) return;
     const isOnScreen = (): boolean =>
       getState().session.familyId === familyId && getState().session.token === token;
-    await cacheLock.runExclusive(() => work(familyCache(storage.cache, familyId), isOnScreen));
+    const cache = familyCache(storage.cache, familyId);
+    const dropIfDamaged = async (error: unknown): Promise<void> => {
+      if (!(error instanceof SyntaxError)) throw error;
+      await cache.clear();
+      if (isOnScreen()) dispatch(cacheLost());
+    };
+    await cacheLock.runExclusive(() => work(cache, isOnScreen).catch(dropIfDamaged));
   };
 
 /** Fills the store with the recent and coming records of the family on screen. */
@@ -82,12 +89,10 @@ export const keepChanges =
   (dispatch, getState) =>
     dispatch(
       withCache(async (cache, isOnScreen) => {
-        if (!isOnScreen()) return;
-        const overview = overviewAfter(
-          getState().records.overview,
-          changes,
-          dispatch(correctedNow()),
-        );
+        const known = getState().records.overview;
+        const followsOn = changes.reset || known?.revision === since;
+        if (!isOnScreen() || !followsOn) return;
+        const overview = overviewAfter(known, changes, dispatch(correctedNow()));
         dispatch(changesArrived({ changes, overview }));
         const lastDoses =
           changes.doses.length > 0

@@ -47,6 +47,10 @@ export const recordsSlice = createSlice({
       Object.assign(state, emptyFrom(payload.from), { overview: payload.overview });
       takeIn(state, payload);
     },
+    /** What is in memory stays on screen, and the next sync asks for everything. */
+    cacheLost: state => {
+      if (state.overview) state.overview.revision = 0;
+    },
     shelvesOpened: (
       state,
       {
@@ -76,4 +80,5 @@ export const recordsSlice = createSlice({
   },
 });
 
-export const { cacheOpened, changesArrived, dosesPagedIn, shelvesOpened } = recordsSlice.actions;
+export const { cacheLost, cacheOpened, changesArrived, dosesPagedIn, shelvesOpened } =
+  recordsSlice.actions;

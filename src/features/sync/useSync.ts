@@ -10,6 +10,7 @@ export const useSync = (): void => {
   const dispatch = useStoreDispatch();
   const token = useSelect(state => state.session.token);
   const familyId = useSelect(state => state.session.familyId);
+  const isCacheLost = useSelect(state => state.records.overview?.revision === 0);
   const failures = useSelect(state => state.connection.failuresInARow);
 
   useEffect(() => {
@@ -19,6 +20,10 @@ export const useSync = (): void => {
   useEffect(() => {
     if (familyId) dispatch(syncNow());
   }, [dispatch, familyId]);
+
+  useEffect(() => {
+    if (isCacheLost) dispatch(syncNow());
+  }, [dispatch, isCacheLost]);
 
   useEffect(() => {
     if (failures === 0) return;
