@@ -1,5 +1,4 @@
 import { dateAt, doseCounts, groupedBy, sortedBy, toInstant, type Child } from '@twinporch/domain';
-import Pill from 'lucide-react-native/icons/pill';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,13 +14,13 @@ import { useSelect } from '../../features/store/hooks.ts';
 import { useTimeFormat } from '../../features/time/useTimeFormat.ts';
 import { useServices } from '../../shared/device/ServicesContext.ts';
 import { RadioChips } from '../../shared/ui/Chips.tsx';
-import { EmptyState } from '../../shared/ui/EmptyState.tsx';
 import { GroupedList } from '../../shared/ui/GroupedList.tsx';
 import { IconButton } from '../../shared/ui/IconButton.tsx';
 import { Sections } from '../../shared/ui/Sections.tsx';
 import { DoseRow } from '../../widgets/doses/DoseRow.tsx';
 import { DoseSheet } from '../../widgets/doses/DoseSheet.tsx';
 import { EarlierDoses } from '../../widgets/doses/EarlierDoses.tsx';
+import { EmptyHistory } from '../../widgets/doses/EmptyHistory.tsx';
 import { Page } from '../../widgets/page/Page.tsx';
 import { ZoneNote } from '../../widgets/time/ZoneNote.tsx';
 
@@ -51,6 +50,9 @@ const ChildHistory = ({ child, medicationId }: { child: Child; medicationId?: st
       })),
     [doses, zone, format, t, child.name],
   );
+  const emptyText = t(medication ? 'history.emptyFiltered' : 'history.empty', {
+    child: child.name,
+  });
   const filters = [
     { value: undefined, label: t('history.all') },
     ...sortedBy(medications, ({ active }) => (active ? 0 : 1)).map(({ id, name }) => ({
@@ -90,9 +92,7 @@ const ChildHistory = ({ child, medicationId }: { child: Child; medicationId?: st
         footer={
           <EarlierDoses
             history={history}
-            whenEmpty={
-              medication ? t('history.emptyFiltered') : t('history.empty', { child: child.name })
-            }
+            whenEmpty={<EmptyHistory childId={child.id} text={emptyText} />}
           />
         }
       />
@@ -109,7 +109,7 @@ export const DoseHistoryScreen = ({ route }: ScreenProps<'DoseHistory'>) => {
   return (
     <Page title={t('history.title')}>
       <Sections>
-        <EmptyState icon={Pill} text={t('history.gone')} />
+        <EmptyHistory childId={route.params.childId} text={t('history.gone')} />
       </Sections>
     </Page>
   );

@@ -59,6 +59,7 @@ const ChildMedications = ({ child }: { child: Child }) => {
       label: t('list.add'),
       onPress: () => router.navigate('MedicationEditor', { childId }),
     };
+  const openHistory = (): void => router.navigate('DoseHistory', { childId });
   const open = (medicationId: string): void =>
     router.navigate(isParent ? 'MedicationEditor' : 'DoseHistory', { childId, medicationId });
 
@@ -71,7 +72,7 @@ const ChildMedications = ({ child }: { child: Child }) => {
           look="accent"
           icon={History}
           label={t('list.history')}
-          onPress={() => router.navigate('DoseHistory', { childId })}
+          onPress={openHistory}
         />
       }
       panel={<ChildSwitch child={child} onChange={id => router.setParams({ childId: id })} />}
@@ -86,7 +87,11 @@ const ChildMedications = ({ child }: { child: Child }) => {
           />
         ))}
         {current.length === 0 && (
-          <EmptyState icon={Pill} text={t('list.empty', { child: child.name })} action={add} />
+          <EmptyState
+            icon={Pill}
+            text={t('list.empty', { child: child.name })}
+            action={add || { label: t('notice.seeHistory'), look: 'accent', onPress: openHistory }}
+          />
         )}
         {past.length > 0 && (
           <PastMedications medications={past} onOpen={open} onLog={setLoggingId} />

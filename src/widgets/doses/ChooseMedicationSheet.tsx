@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { selectMedications } from '../../features/doses/selectors.ts';
 import { medicationTitle } from '../../features/doses/wording.ts';
+import { useRouter } from '../../features/navigation/useRouter.ts';
 import { selectChildren } from '../../features/records/selectors.ts';
 import { useSelect } from '../../features/store/hooks.ts';
 import { useToday } from '../../features/time/useNow.ts';
@@ -18,6 +19,7 @@ type ChooseMedicationSheetProps = { onChoose: (medicationId: string) => void; on
 
 export const ChooseMedicationSheet = ({ onChoose, onClose }: ChooseMedicationSheetProps) => {
   const { t } = useTranslation(['doses', 'common']);
+  const router = useRouter();
   const today = useToday();
   const children = useSelect(selectChildren);
   const current = useSelect(selectMedications).filter(medication =>
@@ -28,6 +30,13 @@ export const ChooseMedicationSheet = ({ onChoose, onClose }: ChooseMedicationShe
       .filter(({ childId }) => childId === child.id)
       .map(medication => ({ child, medication })),
   );
+  const seeMedications = (): void => {
+    onClose();
+    router.navigate('Tabs', {
+      screen: 'MedicationsTab',
+      params: { screen: 'Medications', pop: true },
+    });
+  };
 
   return (
     <Sheet
@@ -46,6 +55,7 @@ export const ChooseMedicationSheet = ({ onChoose, onClose }: ChooseMedicationShe
           />
         ))}
       </View>
+      {choices.length === 0 && <Button label={t('list.see')} onPress={seeMedications} />}
       <Button look="quiet" label={t('common:cancel')} onPress={onClose} />
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import History from 'lucide-react-native/icons/history';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DoseHistory } from '../../features/doses/useDoseHistory.ts';
@@ -8,7 +8,7 @@ import { EmptyState } from '../../shared/ui/EmptyState.tsx';
 import { LoadingRows } from '../../shared/ui/LoadingRows.tsx';
 import { Text } from '../../shared/ui/Text.tsx';
 
-type EarlierDosesProps = { history: DoseHistory; whenEmpty: string };
+type EarlierDosesProps = { history: DoseHistory; whenEmpty: ReactNode };
 
 /** The foot of the history. It claims that there is nothing more only when the server said so. */
 export const EarlierDoses = ({ history, whenEmpty }: EarlierDosesProps) => {
@@ -22,7 +22,7 @@ export const EarlierDoses = ({ history, whenEmpty }: EarlierDosesProps) => {
     const action = { label: t('common:tryAgain'), look: 'accent', onPress: loadEarlier } as const;
     return <EmptyState icon={CloudOff} text={t('history.earlierFailed')} action={action} />;
   }
-  if (doses.length === 0) return <EmptyState icon={History} text={whenEmpty} />;
+  if (doses.length === 0) return whenEmpty;
   return (
     <Text variant="caption" colour="secondary" centred>
       {t('history.complete')}
