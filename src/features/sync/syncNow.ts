@@ -8,11 +8,12 @@ import { sendQueue } from '../queue/sendQueue.ts';
 import { keepChanges } from '../records/keepRecords.ts';
 import { refreshAccount } from '../session/chooseFamily.ts';
 import type { Thunk } from '../store/store.ts';
+import { compareClocks } from './clockLag.ts';
 import { roundRequested, roundStarted, serverMissed, serverReached } from './connectionSlice.ts';
 
 const catchUp =
   (): Thunk =>
-  async (dispatch, getState, { cacheLock, network }) => {
+  async (dispatch, getState, { cacheLock, clock, network }) => {
     // The cache may still be opening, and its revision saves loading everything.
     await cacheLock.waitForUnlock();
     const before = getState();
@@ -20,7 +21,9 @@ const catchUp =
     if (!familyId) return;
 
     const since = before.records.overview?.revision ?? 0;
+    const askedAt = clock.now();
     const changes = await fetchChanges(network.http, familyId, since);
+    await dispatch(compareClocks(changes.readAt, askedAt));
     const isOnScreen = (): boolean =>
       getState().session.familyId === familyId && getState().session.token === token;
     if (changes.reset && isOnScreen()) {
