@@ -42,11 +42,7 @@ export const DoseBriefing = ({ medication, warnings }: DoseBriefingProps) => {
             {t('log.title', { name: medication.name })}
           </Text>
           <Text colour="secondary">
-            {dotted(
-              child,
-              t('log.usual', { amount: usualAmount(medication) }),
-              medication.instructions,
-            )}
+            {dotted(child, t('log.usual', { amount: usualAmount(medication) }))}
           </Text>
         </View>
       </View>
@@ -59,6 +55,11 @@ export const DoseBriefing = ({ medication, warnings }: DoseBriefingProps) => {
       <View style={styles.inset}>
         <LastDoseLines medication={medication} />
       </View>
+      {medication.instructions ? (
+        <Text colour="secondary" style={styles.inset}>
+          {t('log.instructions', { instructions: medication.instructions })}
+        </Text>
+      ) : null}
     </>
   );
 };
