@@ -1,4 +1,3 @@
-import { sortedBy } from '../lists.ts';
 import type { Instant, Span } from '../time/instants.ts';
 import { jumpCouldPush, weeksWithJump } from './clockJumps.ts';
 import type { Timing } from './event.ts';
@@ -8,14 +7,14 @@ import { daysTouching, firstDayEndingAfter, seriesOf, wallSpanOn } from './serie
 const greatestCommonDivisor = (first: number, second: number): number =>
   second === 0 ? first : greatestCommonDivisor(second, first % second);
 
+const leastCommonMultiple = (first: number, second: number): number =>
+  (first * second) / greatestCommonDivisor(first, second);
+
 const sharedStart = (first: Span | null, second: Span | null): Instant | null =>
   first && second && spansOverlap(first, second) ? Math.max(first.start, second.start) : null;
 
-const earliest = (instants: (Instant | null)[]): Instant | null =>
-  sortedBy(
-    instants.filter(instant => instant !== null),
-    instant => instant,
-  )[0] ?? null;
+const earlier = (first: Instant | null, second: Instant | null): Instant | null =>
+  first === null || second === null ? (first ?? second) : Math.min(first, second);
 
 const clashWithOneOff = (oneOff: Timing, other: Timing, zone: string): Instant | null => {
   const span = storedSpan(oneOff);
@@ -31,11 +30,12 @@ const clashOnWallClock = (walked: Timing, other: Timing, zone: string): Instant 
   const series = seriesOf(walked, zone);
   const otherSeries = seriesOf(other, zone);
   const { stepDays } = series;
+  // The rarer series has fewer occurrences to walk.
   if (stepDays < otherSeries.stepDays) return clashOnWallClock(other, walked, zone);
 
-  const cycle =
-    (stepDays * otherSeries.stepDays) / greatestCommonDivisor(stepDays, otherSeries.stepDays);
-  const firstDay = firstDayEndingAfter(series, wallSpanOn(otherSeries, otherSeries.firstDay).start);
+  const cycle = leastCommonMultiple(stepDays, otherSeries.stepDays);
+  const otherStart = wallSpanOn(otherSeries, otherSeries.firstDay).start;
+  const firstDay = firstDayEndingAfter(series, otherStart);
   let lastChance = firstDay + cycle;
 
   for (let day = firstDay; day <= Math.min(series.lastDay, lastChance); day += stepDays) {
@@ -76,5 +76,5 @@ const clashByClockJump = (first: Timing, second: Timing, zone: string): Instant 
 export const firstClash = (first: Timing, second: Timing, zone: string): Instant | null => {
   if (!first.rrule) return first === second ? null : clashWithOneOff(first, second, zone);
   if (!second.rrule) return clashWithOneOff(second, first, zone);
-  return earliest([clashOnWallClock(first, second, zone), clashByClockJump(first, second, zone)]);
+  return earlier(clashOnWallClock(first, second, zone), clashByClockJump(first, second, zone));
 };

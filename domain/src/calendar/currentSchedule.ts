@@ -1,7 +1,7 @@
 import { plusDays, weekdayOf, type PlainDate } from '../time/dates.ts';
 import { timeAt } from '../time/zones.ts';
 import { calendarDays } from './days.ts';
-import type { FamilyEvent } from './event.ts';
+import { isCustodyBlock, type FamilyEvent } from './event.ts';
 import { parentOfNight } from './nights.ts';
 import { SCHEDULE_NIGHTS, type CustodySchedule } from './schedule.ts';
 
@@ -21,7 +21,7 @@ export const currentSchedule = (
   const first = plusDays(mondayOf(startDate), SCHEDULE_NIGHTS);
   const last = plusDays(first, SCHEDULE_NIGHTS - 1);
   const rotation = events
-    .filter(event => event.type === 'custody' && event.rrule)
+    .filter(event => isCustodyBlock(event) && event.rrule)
     .map(series => ({ ...series, exceptions: [] }));
   const days = calendarDays(rotation, childIds, { first, last }, zone);
 

@@ -2,7 +2,7 @@ import { groupedBy } from '../lists.ts';
 import { daysFrom, plusDays, type PlainDate } from '../time/dates.ts';
 import type { Span } from '../time/instants.ts';
 import { spanOfDays } from '../time/zones.ts';
-import type { FamilyEvent } from './event.ts';
+import { isCustodyBlock, type FamilyEvent } from './event.ts';
 import { occurrencesIn, spansOverlap, type Occurrence } from './occurrences.ts';
 import { custodyTimeline, type Stay } from './timeline.ts';
 import { transfersAlong, type Transfer } from './transfers.ts';
@@ -26,7 +26,7 @@ export type CalendarDay = Span & {
 export const eventsForChild = (events: readonly FamilyEvent[], childId: string): FamilyEvent[] =>
   events
     .filter(({ childIds }) => childIds.length === 0 || childIds.includes(childId))
-    .map(event => (event.type === 'custody' ? { ...event, childIds: [childId] } : event));
+    .map(event => (isCustodyBlock(event) ? { ...event, childIds: [childId] } : event));
 
 const parentsThrough = (day: Span, stays: Stay[]): Lane['parentIds'] => {
   const parentIds: Lane['parentIds'] = [];
@@ -58,7 +58,7 @@ const childrenWithLanes = (
   events: readonly FamilyEvent[],
 ): string[] => {
   if (timeline.length > 0) return childIds.filter(id => timeline.some(stay => stay.childId === id));
-  return events.some(event => event.type === 'custody') ? childIds : [];
+  return events.some(isCustodyBlock) ? childIds : [];
 };
 
 /** What the calendar shows on each day from `first` to `last`. Lanes follow the order of `childIds`. */
@@ -69,7 +69,7 @@ export const calendarDays = (
   zone: string,
 ): CalendarDay[] => {
   const span = spanOfDays(first, last, zone);
-  const others = events.filter(event => event.type !== 'custody');
+  const others = events.filter(event => !isCustodyBlock(event));
   const occurrences = occurrencesIn(others, span, zone);
   const timeline = custodyTimeline(events, { start: span.start - 1, end: span.end }, zone);
   const transfers = transfersAlong(timeline, span.start);

@@ -5,8 +5,8 @@ import { distinct } from '../lists.ts';
 import { plusDays, toDayNumber, type PlainDate } from '../time/dates.ts';
 import { isRegularBlock } from './event.ts';
 import type { CalendarChange, Draft, EventFields, FamilyEvent } from './event.ts';
-import { nextDayInStep, seriesOf, wallSpanOn, type Series } from './series.ts';
-import { everOccurs, openingDay, stoppedBefore, timingFrom } from './timing.ts';
+import { isInStep, nextDayInStep, seriesOf, wallSpanOn, type Series } from './series.ts';
+import { everOccurs, NO_REPEAT, openingDay, stoppedBefore, timingFrom } from './timing.ts';
 
 export const EDIT_SCOPES = ['this', 'following', 'all'] as const;
 
@@ -48,44 +48,47 @@ export const planDeletion = (event: FamilyEvent, reach: Reach, zone: string): Ca
  * Exceptions follow a series to another weekday. Whole repeats do not count as a move: a series
  * that now starts a week later still skips Thanksgiving.
  */
-const carryOver = (dates: PlainDate[], from: Series, to: Series, movedDays: number): PlainDate[] =>
+const movedExceptions = (
+  exceptions: PlainDate[],
+  { from, to, days }: { from: Series; to: Series; days: number },
+): PlainDate[] =>
   distinct(
-    dates.map(date => {
-      const day = toDayNumber(date);
-      return nextDayInStep(to, day) === day ? date : plusDays(date, movedDays % from.stepDays);
-    }),
+    exceptions.map(date =>
+      isInStep(to, toDayNumber(date)) ? date : plusDays(date, days % from.stepDays),
+    ),
   );
 
-const asWholeSeries = (event: FamilyEvent, fields: EventFields, zone: string): EventFields => {
-  const before = seriesOf(event, zone);
-  const after = seriesOf(fields, zone);
-  const movedDays = after.firstDay - before.firstDay;
-  return { ...fields, exceptions: carryOver(fields.exceptions, before, after, movedDays) };
+/** The same times and length, from another first day. */
+const startingOn = (day: number, fields: EventFields, zone: string): EventFields => ({
+  ...fields,
+  ...timingFrom(wallSpanOn(seriesOf(fields, zone), day), fields, zone),
+});
+
+const editedAsWhole = (event: FamilyEvent, fields: EventFields, zone: string): EventFields => {
+  const [from, to] = [seriesOf(event, zone), seriesOf(fields, zone)];
+  const days = to.firstDay - from.firstDay;
+  return { ...fields, exceptions: movedExceptions(fields.exceptions, { from, to, days }) };
 };
 
 /** Applies to the occurrences in reach what was done to the one on `date`. */
-const spreadEdit = (
+const editedFromOccurrence = (
   event: FamilyEvent,
   fields: EventFields,
   { scope, date }: Required<Reach>,
   zone: string,
 ): EventFields => {
   if (!fields.rrule) return fields;
-  const after = seriesOf(fields, zone);
   const editedDay = openingDay(fields, zone);
-  const startingOn = (day: number, draft: EventFields): EventFields => ({
-    ...draft,
-    ...timingFrom(wallSpanOn(after, day), draft, zone),
-  });
-  if (scope === 'this') {
-    return startingOn(editedDay, { ...fields, rrule: null, until: null, exceptions: [] });
-  }
+  if (scope === 'this') return startingOn(editedDay, { ...fields, ...NO_REPEAT }, zone);
 
-  const movedDays = editedDay - toDayNumber(date);
+  const [from, to] = [seriesOf(event, zone), seriesOf(fields, zone)];
+  const days = editedDay - toDayNumber(date);
   const inReach = event.exceptions.filter(exception => scope === 'all' || exception > date);
-  const exceptions = carryOver(inReach, seriesOf(event, zone), after, movedDays);
-  const firstDay = scope === 'all' ? openingDay(event, zone) + movedDays : editedDay;
-  return startingOn(nextDayInStep(after, firstDay), { ...fields, exceptions });
+  const edited = { ...fields, exceptions: movedExceptions(inReach, { from, to, days }) };
+  if (scope === 'following') return startingOn(editedDay, edited, zone);
+
+  // The first occurrence moves as far as the edited one, and falls in step with it.
+  return startingOn(nextDayInStep(to, openingDay(event, zone) + days), edited, zone);
 };
 
 /** With a date in `reach`, `fields` describe that occurrence. Without one, the whole event. */
@@ -100,9 +103,10 @@ export const planEdit = (
 
   const edited =
     event.rrule && date
-      ? spreadEdit(event, fields, { scope, date }, zone)
-      : asWholeSeries(event, fields, zone);
+      ? editedFromOccurrence(event, fields, { scope, date }, zone)
+      : editedAsWhole(event, fields, zone);
   const remains = remainsOf(event, { scope, date }, zone);
+  // What remains of the series keeps its id.
   const id = remains.length > 0 ? null : event.id;
   return { placed: [{ ...edited, id }], remains, replaced: [event] };
 };

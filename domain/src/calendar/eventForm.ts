@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { fromDayNumber, sinceMidnight, toDayNumber, toWallTime } from '../time/dates.ts';
+import { fromDayNumber, toDayNumber, toWallTime } from '../time/dates.ts';
 import type { PlainDate, WallTime } from '../time/dates.ts';
 import { DAY } from '../time/instants.ts';
+import { wallAt } from '../time/zones.ts';
 import type { EventFields } from './event.ts';
 import { eventFaults, eventSchema, toEventFields } from './eventSchema.ts';
 import type { Occurrence } from './occurrences.ts';
@@ -25,9 +26,14 @@ const MORNING_HOUR = { startTime: '09:00', endTime: '10:00' };
 
 const FORM_FIELDS: Record<PropertyKey, keyof EventForm> = { start: 'startDate', end: 'endDate' };
 
-const wallSpanOf = (times: FormTimes, allDay = false): WallSpan => ({
-  start: toDayNumber(times.startDate) * DAY + (allDay ? 0 : sinceMidnight(times.startTime)),
-  end: toDayNumber(times.endDate) * DAY + (allDay ? DAY : sinceMidnight(times.endTime)),
+const timedSpanOf = (times: FormTimes): WallSpan => ({
+  start: wallAt(times.startDate, times.startTime),
+  end: wallAt(times.endDate, times.endTime),
+});
+
+const allDaySpanOf = (times: FormTimes): WallSpan => ({
+  start: wallAt(times.startDate, '00:00'),
+  end: wallAt(times.endDate, '00:00') + DAY,
 });
 
 const timesOf = ({ start, end }: WallSpan): FormTimes => ({
@@ -38,13 +44,13 @@ const timesOf = ({ start, end }: WallSpan): FormTimes => ({
 });
 
 export const timesLasting = (date: PlainDate, time: WallTime, length: number): FormTimes => {
-  const start = toDayNumber(date) * DAY + sinceMidnight(time);
+  const start = wallAt(date, time);
   return timesOf({ start, end: start + length });
 };
 
 /** A new start takes the end along. */
 export const timesMovedTo = (date: PlainDate, time: WallTime, times: FormTimes): FormTimes => {
-  const { start, end } = wallSpanOf(times);
+  const { start, end } = timedSpanOf(times);
   return timesLasting(date, time, end - start);
 };
 
@@ -58,7 +64,8 @@ export const formOfOccurrence = ({ event, date }: Occurrence, zone: string): Eve
 
 export const fieldsOfForm = (form: EventForm, zone: string): EventFields => {
   const { startDate, startTime, endDate, endTime, ...fields } = form;
-  const timing = timingFrom(wallSpanOf(form, form.allDay), { ...form, exceptions: [] }, zone);
+  const first = form.allDay ? allDaySpanOf(form) : timedSpanOf(form);
+  const timing = timingFrom(first, { ...form, exceptions: [] }, zone);
   return toEventFields({ ...fields, ...timing }, zone);
 };
 

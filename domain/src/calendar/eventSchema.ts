@@ -94,7 +94,9 @@ type Fault = { field: keyof EventFields; message: string };
 export const eventFaults = (event: EventFields, zone: string): Fault[] => {
   const { firstDay, lastDay, stepDays, length } = seriesOf(event, zone);
   const faults: Fault[] = [];
-  const fault = (field: Fault['field'], message: string): number => faults.push({ field, message });
+  const fault = (field: Fault['field'], message: string): void => {
+    faults.push({ field, message });
+  };
 
   if (event.end <= event.start) fault('end', 'The end must be later than the start');
   if (length > MAX_EVENT_DAYS * DAY) fault('end', `An event lasts at most ${MAX_EVENT_DAYS} days`);

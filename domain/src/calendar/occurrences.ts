@@ -2,7 +2,7 @@ import { fromDayNumber, toDayNumber, type PlainDate } from '../time/dates.ts';
 import { DAY, toInstant, type Span } from '../time/instants.ts';
 import { dateAt } from '../time/zones.ts';
 import type { FamilyEvent, Timing } from './event.ts';
-import { daysTouching, nextDayInStep, seriesOf, toSpan, wallSpanOn } from './series.ts';
+import { daysTouching, isInStep, seriesOf, toSpan, wallSpanOn } from './series.ts';
 import type { Series } from './series.ts';
 
 /** One time that an event happens. `date`, the day it starts on, names it within its series. */
@@ -74,8 +74,6 @@ export const occurrenceOn = <Event extends Timing>(
 ): Occurrence<Event> | null => {
   const series = seriesOf(event, zone);
   const day = toDayNumber(date);
-  if (day < series.firstDay || day > series.lastDay || nextDayInStep(series, day) !== day) {
-    return null;
-  }
+  if (day < series.firstDay || day > series.lastDay || !isInStep(series, day)) return null;
   return event.rrule ? repeatOn(event, series, day, zone) : onlyOccurrence(event, zone);
 };

@@ -1,7 +1,7 @@
 import { sortedBy } from '../lists.ts';
 import type { Instant } from '../time/instants.ts';
 import { firstClash } from './clashes.ts';
-import type { CalendarChange, Draft, FamilyEvent } from './event.ts';
+import { isCustodyBlock, type CalendarChange, type Draft, type FamilyEvent } from './event.ts';
 import { occurrencesOf, type Occurrence } from './occurrences.ts';
 
 /** Two custody blocks that claim the same children at once. */
@@ -26,8 +26,6 @@ const overlapsBetween = (placed: Draft, other: Draft, zone: string): Overlap[] =
   return blocks.map(block => ({ at, childIds, block, withItself: placed === other }));
 };
 
-const isBlock = (event: Draft): boolean => event.type === 'custody';
-
 /** The earliest overlap that the change would bring into a calendar of these events. */
 export const findOverlap = (
   events: readonly FamilyEvent[],
@@ -36,10 +34,10 @@ export const findOverlap = (
 ): Overlap | null => {
   const replacedIds = new Set(replaced.map(event => event.id));
   const untouched = events.filter(event => !replacedIds.has(event.id));
-  const blocks = [...placed, ...remains, ...untouched].filter(isBlock);
+  const blocks = [...placed, ...remains, ...untouched].filter(isCustodyBlock);
 
   const overlaps = placed
-    .filter(isBlock)
+    .filter(isCustodyBlock)
     .flatMap(block => blocks.flatMap(other => overlapsBetween(block, other, zone)));
   return sortedBy(overlaps, overlap => overlap.at)[0] ?? null;
 };

@@ -1,14 +1,15 @@
 import { DAY, toIso, type Instant, type Span } from '../time/instants.ts';
-import type { Draft, FamilyEvent } from './event.ts';
+import { isRegularBlock, type Draft, type FamilyEvent } from './event.ts';
 import { occurrencesOf, storedSpan } from './occurrences.ts';
 import { firstDayEndingAfter, seriesOf, toSpan, wallSpanOn, type Series } from './series.ts';
-import { everOccurs, stoppedBefore } from './timing.ts';
+import { everOccurs, NO_REPEAT, stoppedBefore } from './timing.ts';
 
 /** When a new schedule takes over, and for whom. */
 type Takeover = { at: Instant; childIds: string[] };
 
 /** The day of the first occurrence that is not over at the instant, whatever the series' last day. */
 const firstUnfinishedDay = (series: Series, at: Instant, zone: string): number => {
+  // Starts a day early, as the zone's wall clock can be behind the instant.
   let day = firstDayEndingAfter(series, at - DAY);
   while (toSpan(wallSpanOn(series, day), zone).end <= at) day += series.stepDays;
   return day;
@@ -27,8 +28,7 @@ export const blocksToReplace = (
 ): FamilyEvent[] =>
   events.filter(
     event =>
-      event.type === 'custody' &&
-      !event.isSwap &&
+      isRegularBlock(event) &&
       event.childIds.some(childId => childIds.includes(childId)) &&
       runsPast(event, at, zone),
   );
@@ -38,14 +38,14 @@ const asOneOff = (block: Draft, { start, end }: Span): Draft => ({
   start: toIso(start),
   end: toIso(end),
   allDay: false,
-  rrule: null,
-  until: null,
-  exceptions: [],
+  ...NO_REPEAT,
 });
 
 /** The occurrences that are over by the instant, and the one under way, cut there. */
 const partsBefore = (block: Draft, at: Instant, zone: string): Draft[] => {
-  const underWay = occurrencesOf(block, { start: at, end: at }, zone);
+  const underWay = occurrencesOf(block, { start: at - 1, end: at }, zone).filter(
+    ({ end }) => end > at,
+  );
   const cut = underWay.map(({ start }) => asOneOff(block, { start, end: at }));
   if (!block.rrule) return cut;
 
@@ -60,5 +60,6 @@ export const remainsBefore = (block: FamilyEvent, takeover: Takeover, zone: stri
   const parts = partsBefore({ ...block, childIds: leaving }, takeover.at, zone);
   if (staying.length > 0) parts.unshift({ ...block, childIds: staying });
 
+  // Only one part can keep the block's id.
   return parts.map((part, index) => (index === 0 ? part : { ...part, id: null }));
 };

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { childIdsField, dateField, idField, timeField } from '../fields.ts';
-import { sinceMidnight, toDayNumber, weekdayOf } from '../time/dates.ts';
+import { weekdayOf } from '../time/dates.ts';
 import { DAY } from '../time/instants.ts';
-import { instantAt } from '../time/zones.ts';
+import { instantAt, wallAt } from '../time/zones.ts';
 import { custodyTitle, type CalendarChange, type Draft, type FamilyEvent } from './event.ts';
 import { defaultReminderOffsets, locationField } from './eventSchema.ts';
 import { everyWeeks } from './repeat.ts';
@@ -44,16 +44,21 @@ export type CustodySchedule = z.output<typeof custodyScheduleSchema>;
 /** Nights in a row with one parent, counted from the schedule's start. */
 type Run = { parentId: string; from: number; to: number; rrule: string | null };
 
-const runsOf = ({ nights, startDate }: CustodySchedule): Run[] => {
-  const passed = weekdayOf(startDate) - 1;
-  const weeks = nights.every((parentId, night) => parentId === nights[night % 7]) ? 1 : 2;
-  const cycle = [...nights.slice(passed), ...nights.slice(0, passed)].slice(0, 7 * weeks);
+/** One round of the rotation, from the start date's night on. Two weeks that are alike are one. */
+const cycleOf = ({ nights, startDate }: CustodySchedule): string[] => {
+  const firstNight = weekdayOf(startDate) - 1;
+  const fromStart = [...nights.slice(firstNight), ...nights.slice(0, firstNight)];
+  const weeksAreAlike = nights.every((parentId, night) => parentId === nights[night % 7]);
+  return weeksAreAlike ? fromStart.slice(0, 7) : fromStart;
+};
 
+const runsOf = (cycle: string[]): Run[] => {
+  const rrule = everyWeeks(cycle.length / 7);
   const runs: Run[] = [];
   for (const [night, parentId] of cycle.entries()) {
     const current = runs.at(-1);
     if (current?.parentId === parentId) current.to += 1;
-    else runs.push({ parentId, from: night, to: night + 1, rrule: everyWeeks(weeks) });
+    else runs.push({ parentId, from: night, to: night + 1, rrule });
   }
 
   // A schedule that starts in the middle of a run has that part once, and the whole run after.
@@ -64,7 +69,7 @@ const runsOf = ({ nights, startDate }: CustodySchedule): Run[] => {
 };
 
 const blockOf = (run: Run, schedule: CustodySchedule, title: string, zone: string): Draft => {
-  const opening = toDayNumber(schedule.startDate) * DAY + sinceMidnight(schedule.transferTime);
+  const opening = wallAt(schedule.startDate, schedule.transferTime);
   const first = { start: opening + run.from * DAY, end: opening + run.to * DAY };
   return {
     ...timingFrom(first, { allDay: false, rrule: run.rrule, until: null, exceptions: [] }, zone),
@@ -91,7 +96,7 @@ export const planSchedule = (
   const takeover = { childIds, at: instantAt(startDate, transferTime, zone) };
   const replaced = blocksToReplace(events, takeover, zone);
   return {
-    placed: runsOf(schedule).map(run =>
+    placed: runsOf(cycleOf(schedule)).map(run =>
       blockOf(run, schedule, custodyTitle(nameOf(run.parentId)), zone),
     ),
     remains: replaced.flatMap(block => remainsBefore(block, takeover, zone)),

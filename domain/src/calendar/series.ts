@@ -43,7 +43,11 @@ export const seriesOf = (timing: Timing, zone: string): Series => {
   };
 };
 
-/** The first day from `day` on that is in step with the series. */
+/** The day lies a whole number of repeats before or after the series' first. */
+export const isInStep = ({ firstDay, stepDays }: Series, day: number): boolean =>
+  (day - firstDay) % stepDays === 0;
+
+/** `day` itself, if it is in step. */
 export const nextDayInStep = ({ firstDay, stepDays }: Series, day: number): number =>
   firstDay + Math.ceil((day - firstDay) / stepDays) * stepDays;
 

@@ -1,5 +1,5 @@
 import type { Instant, Span } from '../time/instants.ts';
-import type { FamilyEvent } from './event.ts';
+import { isCustodyBlock, type FamilyEvent } from './event.ts';
 import { occurrencesIn, spansOverlap, type Occurrence } from './occurrences.ts';
 
 /** A stretch of time that one child spends with one parent, by the custody block that says so. */
@@ -28,7 +28,7 @@ export const custodyTimeline = (
   span: Span,
   zone: string,
 ): Stay[] => {
-  const blocks = events.filter(event => event.type === 'custody');
+  const blocks = events.filter(isCustodyBlock);
   const stays = occurrencesIn(blocks, span, zone).flatMap(block => staysOf(block, span));
   const swaps = stays.filter(stay => stay.block.event.isSwap);
 

@@ -9,6 +9,8 @@ import { dayOf, seriesOf, toSpan, wallSpanOn, type WallSpan } from './series.ts'
 
 type Repetition = Omit<Timing, 'start' | 'end'>;
 
+export const NO_REPEAT: Omit<Repetition, 'allDay'> = { rrule: null, until: null, exceptions: [] };
+
 const isSkipped = (wall: WallReading, zone: string): boolean =>
   instantToWall(wallToInstant(wall, zone), zone) !== wall;
 

@@ -63,8 +63,11 @@ export const instantToWall = (instant: Instant, zone: string): WallReading =>
 export const wallToInstant = (wall: WallReading, zone: string): Instant =>
   wallClockOf(zone).instantOf(wall);
 
+export const wallAt = (date: PlainDate, time: WallTime): WallReading =>
+  toDayNumber(date) * DAY + sinceMidnight(time);
+
 export const instantAt = (date: PlainDate, time: WallTime, zone: string): Instant =>
-  wallToInstant(toDayNumber(date) * DAY + sinceMidnight(time), zone);
+  wallToInstant(wallAt(date, time), zone);
 
 export const dateAt = (instant: Instant, zone: string): PlainDate =>
   fromDayNumber(Math.floor(instantToWall(instant, zone) / DAY));

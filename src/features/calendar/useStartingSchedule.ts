@@ -1,5 +1,6 @@
 import {
   currentSchedule,
+  isCustodyBlock,
   mondayOf,
   nightsOfPattern,
   type CustodySchedule,
@@ -23,7 +24,7 @@ export const useStartingSchedule = (parentIds: string[]): CustodySchedule => {
     if (current?.nights.every(parentId => parentIds.includes(parentId))) return current;
 
     // A first schedule covers this whole week. A later one leaves the days that have passed.
-    const startDate = events.some(event => event.type === 'custody') ? today : mondayOf(today);
+    const startDate = events.some(isCustodyBlock) ? today : mondayOf(today);
     const nights = nightsOfPattern('alternatingWeeks', parentIds);
     return { nights, startDate, transferTime: '17:00', childIds, location: '' };
   });
