@@ -58,6 +58,15 @@ const shootWelcome = async (): Promise<void> => {
   await shoot(newcomer, 'join-family');
 };
 
+const shootNewFamily = async (): Promise<void> => {
+  const phone = await preview.signIn('jo@example.com');
+  await phone.type('Family name', 'Okafor Family');
+  await phone.type('Your name', 'Jo');
+  await phone.press('Create family');
+  await phone.read('Add your first child');
+  await shoot(phone, 'new-family');
+};
+
 const shootLock = async (): Promise<void> => {
   const phone = await preview.signIn(TEST_LOGINS.sam.email);
   for (const control of ['Family', /^Security/, 'App lock', /^Immediately/])
@@ -94,6 +103,7 @@ try {
     .executeTakeFirstOrThrow();
   await endTrial(preview.server, family.id);
   await shootTour(TEST_LOGINS.alex.email, READ_ONLY_TOUR);
+  await shootNewFamily();
 } finally {
   await preview.close();
 }
