@@ -21,7 +21,9 @@ export const dosesTooClose = (medication: Medication, log: DoseLog, givenAt: Ins
     const loggedAs = log.medications.find(({ id }) => id === dose.medicationId) ?? medication;
     return distanceTo(dose) <= Math.max(warningWindow(medication), warningWindow(loggedAs));
   };
-  return sortedBy(dosesOfMedicine(medication, log).filter(isTooClose), distanceTo);
+  const widest = Math.max(...[medication, ...log.medications].map(warningWindow));
+  const nearby = { ...log, doses: dosesBetween(log.doses, givenAt - widest, givenAt + widest) };
+  return sortedBy(dosesOfMedicine(medication, nearby).filter(isTooClose), distanceTo);
 };
 
 /** With one more dose at `givenAt`, the most doses that any 24 hours around it would hold. */

@@ -6,7 +6,6 @@ import {
   HOUR,
   slotsIn,
   toInstant,
-  warningWindow,
 } from '@twinporch/domain';
 import type { Dose, DoseLog, Instant, Medication } from '@twinporch/domain';
 import { useTranslation } from 'react-i18next';
@@ -44,10 +43,8 @@ const nextClearSlot = (
   const slots = slotsIn(medication, log, { start: now, end: now + DAY }, now, zone);
   const next = slots.find(slot => slot.status === 'upcoming');
   if (!next) return null;
-  const isClear = clashes.every(
-    dose => next.at - toInstant(dose.givenAt) > warningWindow(medication),
-  );
-  return isClear ? next.at : null;
+  const withReported = { ...log, doses: [...log.doses, ...clashes] };
+  return dosesTooClose(medication, withReported, next.at).length === 0 ? next.at : null;
 };
 
 /** Names every clashing dose, since a confirmation covers only what was shown. */
