@@ -1,5 +1,4 @@
 import { isCurrentMedication, type Child } from '@twinporch/domain';
-import History from 'lucide-react-native/icons/history';
 import Pill from 'lucide-react-native/icons/pill';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,10 +11,10 @@ import { useAccess } from '../../features/records/useAccess.ts';
 import { useSelect } from '../../features/store/hooks.ts';
 import { useToday } from '../../features/time/useNow.ts';
 import { AddButton } from '../../shared/ui/AddButton.tsx';
-import { Button } from '../../shared/ui/Button.tsx';
 import { EmptyState } from '../../shared/ui/EmptyState.tsx';
 import { Sections } from '../../shared/ui/Sections.tsx';
 import { ChildSwitch } from '../../widgets/doses/ChildSwitch.tsx';
+import { HistoryButton } from '../../widgets/doses/HistoryButton.tsx';
 import { LogDoseSheet } from '../../widgets/doses/LogDoseSheet.tsx';
 import { MedicationCard } from '../../widgets/doses/MedicationCard.tsx';
 import { PastMedications } from '../../widgets/doses/PastMedications.tsx';
@@ -66,15 +65,7 @@ const ChildMedications = ({ child }: { child: Child }) => {
   return (
     <Page
       title={t('list.title')}
-      action={
-        <Button
-          small
-          look="accent"
-          icon={History}
-          label={t('list.history')}
-          onPress={openHistory}
-        />
-      }
+      action={<HistoryButton onPress={openHistory} />}
       panel={<ChildSwitch child={child} onChange={id => router.setParams({ childId: id })} />}
     >
       <Sections key={childId}>

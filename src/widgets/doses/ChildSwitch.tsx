@@ -1,7 +1,7 @@
 import type { Child } from '@twinporch/domain';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { selectChildren } from '../../features/records/selectors.ts';
 import { useSelect } from '../../features/store/hooks.ts';
@@ -29,12 +29,18 @@ export const ChildSwitch = ({ child, onChange }: ChildSwitchProps) => {
         <Segments choices={choices} value={child.id} onChange={onChange} />
       )}
       {child.allergies ? (
-        <View style={styles.allergies}>
+        <ScrollView
+          key={child.id}
+          persistentScrollbar
+          alwaysBounceVertical={false}
+          style={styles.frame}
+          contentContainerStyle={styles.allergies}
+        >
           <Icon icon={TriangleAlert} colour="error" size={18} />
           <Text weight="medium" colour="error" style={styles.text}>
             {t('list.allergies', { allergies: child.allergies })}
           </Text>
-        </View>
+        </ScrollView>
       ) : null}
       <ZoneNote />
     </>
@@ -42,9 +48,10 @@ export const ChildSwitch = ({ child, onChange }: ChildSwitchProps) => {
 };
 
 const styles = StyleSheet.create({
+  // The panel does not scroll, so a long list must leave room for the medications under it.
+  frame: { flexGrow: 0, maxHeight: 94 },
   allergies: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: 8,
     paddingTop: 4,
     paddingHorizontal: sizes.inset - sizes.edge,
