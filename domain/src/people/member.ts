@@ -79,12 +79,12 @@ export const defaultHousehold = (displayName: string): string => `${displayName}
 export const assignedChildIds = ({ role, childIds }: Access): string[] =>
   isParent(role) ? [] : childIds;
 
-/** The calendar tells parents apart by colour, so nobody may change to another parent's. */
+/** The calendar tells parents apart by colour, and a caregiver can become one, so none is shared. */
 export const coloursOpenTo = (
   userId: string,
-  members: Pick<Member, 'userId' | 'role' | 'colour'>[],
+  members: Pick<Member, 'userId' | 'colour'>[],
 ): MemberColour[] => {
   const own = members.find(member => member.userId === userId)?.colour;
-  const taken = members.filter(member => isParent(member.role)).map(parent => parent.colour);
+  const taken = members.map(member => member.colour);
   return Object.values(MEMBER_COLOURS).filter(hue => hue === own || !taken.includes(hue));
 };

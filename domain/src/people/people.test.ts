@@ -66,12 +66,12 @@ test.each([
   expect(ageOn(birthDate, today)).toBe(age);
 });
 
-test("a parent may keep their colour or share a caregiver's, but not take the other parent's", () => {
+test("a member may keep their colour, but not take another member's", () => {
   const members = [
-    { userId: 'alex', role: 'owner', colour: '#6459F8' },
-    { userId: 'sam', role: 'coparent', colour: '#FF8000' },
-    { userId: 'rosa', role: 'caregiver', colour: '#008770' },
+    { userId: 'alex', colour: '#6459F8' },
+    { userId: 'sam', colour: '#FF8000' },
+    { userId: 'rosa', colour: '#008770' },
   ];
 
-  expect(coloursOpenTo('alex', members).slice(0, 3)).toEqual(['#6459F8', '#008770', '#C21DB7']);
+  expect(coloursOpenTo('alex', members).slice(0, 3)).toEqual(['#6459F8', '#C21DB7', '#238EEB']);
 });

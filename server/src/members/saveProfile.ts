@@ -11,7 +11,7 @@ export const saveProfile = async (
 ): Promise<void> => {
   const { db, vault, familyId, userId, revision } = writer;
   if (!coloursOpenTo(userId, await listMembers(writer)).includes(colour)) {
-    throw invalid('colour', 'A parent already has this color');
+    throw invalid('colour', 'Another member already has this color');
   }
 
   const { id } = await db
