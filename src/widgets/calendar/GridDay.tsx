@@ -16,7 +16,7 @@ type GridDayProps = {
   isToday: boolean;
   selected: boolean;
   showsInitials: boolean;
-  onSelect?: (date: PlainDate) => void;
+  onSelect: (date: PlainDate) => void;
 };
 
 /** Who has the night: the last stripe's parent at the foot, and the first's above if it differs. */
@@ -48,7 +48,7 @@ export const GridDay = memo(
       <Tappable
         aria-label={spokenLabel}
         accessibilityState={{ selected }}
-        onPress={() => onSelect?.(day.date)}
+        onPress={() => onSelect(day.date)}
         style={styles.cell}
       >
         {(selected || isToday) && <View style={[styles.ring, selected && styles.filled]} />}

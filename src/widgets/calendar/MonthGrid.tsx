@@ -14,9 +14,9 @@ import { WeekShading } from './WeekShading.tsx';
 type MonthGridProps = {
   month: PlainMonth;
   childId: string | null;
-  /** Left out, like `onSelect`, for a month that is sliding in or out. */
-  selected?: PlainDate;
-  onSelect?: (date: PlainDate) => void;
+  /** Null for a month that is sliding in or out. */
+  selected: PlainDate | null;
+  onSelect: (date: PlainDate) => void;
 };
 
 export const MonthGrid = memo(({ month, childId, selected, onSelect }: MonthGridProps) => {

@@ -1,5 +1,5 @@
 import { FIRST_YEAR, LAST_YEAR, plusMonths, type PlainMonth } from '@twinporch/domain';
-import { useDeferredValue, useLayoutEffect, type ReactNode } from 'react';
+import { useDeferredValue, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -58,12 +58,20 @@ export const MonthSwiper = ({ month, onChange, renderMonth }: MonthSwiperProps) 
   // The first frame draws the shown month alone.
   const hasNeighbours = useDeferredValue(true, false);
 
+  const swipedTo = useRef<number | null>(null);
   useLayoutEffect(() => {
+    const cameBySwipe = swipedTo.current === page;
+    swipedTo.current = null;
+    // A swipe slides the pages itself, and a second one may have taken them further by now.
+    if (cameBySwipe) return;
     const isNear = Math.abs(position.get() - page) <= 1;
     position.set(isNear ? withTiming(page, SLIDE) : page);
   }, [page, position]);
 
-  const turnTo = (target: number): void => onChange(plusMonths(`${FIRST_YEAR}-01`, target));
+  const turnTo = (target: number): void => {
+    swipedTo.current = target;
+    onChange(plusMonths(`${FIRST_YEAR}-01`, target));
+  };
   const swipe = usePanGesture({
     activeOffsetX: [-SLOP, SLOP],
     failOffsetY: [-SLOP, SLOP],

@@ -47,7 +47,8 @@ export const MonthView = ({
             <MonthGrid
               month={drawn}
               childId={childId}
-              {...(drawn === month && { selected: date, onSelect: onSelectDate })}
+              selected={drawn === month ? date : null}
+              onSelect={onSelectDate}
             />
           )}
         />
