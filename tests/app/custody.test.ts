@@ -62,7 +62,7 @@ test('a swap from a block’s detail goes to the other parent and leaves the blo
   const riveras = await gatherRiveras(world);
   const weekend = await addAlexsWeekend(riveras);
   const phone = await openCalendar(world, riveras.alex);
-  await phone.press('Agenda');
+  await phone.press(/^Saturday, January 9/);
   await phone.press(/With Alex/);
 
   await phone.press('Add a swap or holiday');

@@ -45,3 +45,12 @@ export const dayEntries = (day: CalendarDay): DayEntry[] => {
     return stay.start ?? (stay.end ? day.start : day.end);
   });
 };
+
+/** A stay from an earlier day is news only where it ends with no other stay taking over. */
+export const isNewOn = (day: CalendarDay, { stay }: DayEntry): boolean => {
+  if (!stay || stay.start !== null) return true;
+  const isTakenOver = day.stays.some(
+    ({ start, childId }) => start === stay.end && stay.childIds.includes(childId),
+  );
+  return stay.end !== null && !isTakenOver;
+};

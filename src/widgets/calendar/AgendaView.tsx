@@ -3,7 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { dayEntries, type DayEntry } from '../../features/calendar/dayEntries.ts';
+import { dayEntries, isNewOn } from '../../features/calendar/dayEntries.ts';
 import { selectEvents } from '../../features/calendar/selectors.ts';
 import { useCalendarDays } from '../../features/calendar/useCalendarDays.ts';
 import { useWording } from '../../features/calendar/wording.ts';
@@ -21,9 +21,7 @@ const WEEKS_AT_A_TIME = 8;
 
 type AgendaViewProps = { from: PlainDate; childId: string | null; onOpenSchedule?: () => void };
 
-const isCarriedOver = ({ stay }: DayEntry): boolean => stay?.start === null;
-
-/** The days on which something happens. A stay is listed on its first day in view alone. */
+/** The days on which something happens. The first also lists the stays that are under way. */
 export const AgendaView = ({ from, childId, onOpenSchedule }: AgendaViewProps) => {
   const { t } = useTranslation(['calendar', 'common']);
   const format = useTimeFormat();
@@ -45,7 +43,7 @@ export const AgendaView = ({ from, childId, onOpenSchedule }: AgendaViewProps) =
   }
 
   const groups = days.flatMap(day => {
-    const data = dayEntries(day).filter(entry => day.date === from || !isCarriedOver(entry));
+    const data = dayEntries(day).filter(entry => day.date === from || isNewOn(day, entry));
     if (data.length === 0) return [];
     return { key: day.date, title: format.longDate(day.date), detail: wording.custody(day), data };
   });

@@ -42,17 +42,19 @@ export const NightsLegend = ({ counts, onOpenSchedule }: NightsLegendProps) => {
       {lines.map(({ key, children, shares }) => (
         <View key={key} style={styles.line}>
           {children !== null && <Text colour="secondary">{children}</Text>}
-          {shares.map(({ parentId, name, nights }) => (
-            <View key={parentId} style={styles.share}>
-              <PersonBadge userId={parentId} size={24} />
-              <Text weight="medium" numberOfLines={1} style={styles.name}>
-                {name}
-              </Text>
-              <Text colour="secondary" style={styles.nights}>
-                {nights}
-              </Text>
-            </View>
-          ))}
+          <View style={styles.shares}>
+            {shares.map(({ parentId, name, nights }) => (
+              <View key={parentId} style={styles.share}>
+                <PersonBadge userId={parentId} size={24} />
+                <Text weight="medium" numberOfLines={1} style={styles.name}>
+                  {name}
+                </Text>
+                <Text colour="secondary" style={styles.nights}>
+                  {nights}
+                </Text>
+              </View>
+            ))}
+          </View>
         </View>
       ))}
     </View>
@@ -89,15 +91,17 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.edge,
     paddingTop: 8,
   },
-  lines: { flexShrink: 1, alignItems: 'flex-end', gap: 4 },
+  lines: { flexShrink: 1, gap: 4 },
   line: {
     maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: 12,
     rowGap: 4,
   },
+  shares: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 4 },
   share: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 5 },
   name: { flexShrink: 1 },
   nights: { flexShrink: 0 },
