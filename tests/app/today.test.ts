@@ -34,6 +34,7 @@ describe('custody', () => {
 
   test.each([
     ['2027-01-08 17:00', 'With you now'],
+    ['2027-01-11 15:00', 'Stay ends · in 2 hours'],
     ['2027-01-11 17:00', 'Not scheduled'],
   ])('moves on when the clock reaches %s: "%s"', async (time, text) => {
     const phone = await openPhone(world, (await samUntilTomorrowThenAlex()).alex);

@@ -9,6 +9,7 @@ import { selectMe } from '../../features/records/selectors.ts';
 import { useNames } from '../../features/records/useNames.ts';
 import { useSelect } from '../../features/store/hooks.ts';
 import { useTimeFormat } from '../../features/time/useTimeFormat.ts';
+import { dotted } from '../../features/translations/phrases.ts';
 import { neutralSwatch } from '../../shared/theme.ts';
 import { IconBadge } from '../../shared/ui/Badge.tsx';
 import { Icon } from '../../shared/ui/Icon.tsx';
@@ -74,22 +75,27 @@ type TransferLineProps = {
   transfer: Transfer;
   /** Where the children are until then. Without it, the line names the place of the transfer. */
   whereabouts?: Whereabouts;
+  /** Says when it is, for a card whose headline does not. */
+  dated?: boolean;
 };
 
-export const TransferLine = ({ transfer, whereabouts }: TransferLineProps) => {
+export const TransferLine = ({ transfer, whereabouts, dated }: TransferLineProps) => {
   const { t } = useTranslation('today');
   const names = useNames();
   const withWhom = useWithWhom();
   const me = useSelect(selectMe);
-  const { fromParentId, toParentId, childIds } = transfer;
+  const format = useTimeFormat();
+  const { at, fromParentId, toParentId, childIds } = transfer;
 
   const title = t(toParentId === me.userId ? 'custody.toYou' : 'custody.toParent', {
     count: childIds.length,
     children: names.children(childIds),
     name: names.person(toParentId),
   });
+  const detail = whereabouts ? withWhom(whereabouts) : placeOfTransfer(transfer);
+  const when = dated ? dotted(t('custody.nextTransfer'), format.moment(at)) : undefined;
   return (
-    <Line title={title} detail={whereabouts ? withWhom(whereabouts) : placeOfTransfer(transfer)}>
+    <Line title={title} detail={detail} note={when}>
       <HomeBadge parentId={fromParentId} />
       <Icon icon={ArrowRight} colour="white" size={18} />
       <HomeBadge parentId={toParentId} />
