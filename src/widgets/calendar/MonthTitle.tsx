@@ -74,7 +74,7 @@ export const MonthTitle = ({ month, onChange }: MonthTitleProps) => {
         onPress={() => setChoosing(true)}
         style={styles.title}
       >
-        <Text variant="title" maxFontSizeMultiplier={1.3} style={styles.name}>
+        <Text variant="title" style={styles.name}>
           {fits ? name : formatDate(firstDayOf(month), 'LLL yyyy')}
         </Text>
         <Icon icon={ChevronDown} colour="quietIcon" size={16} />
