@@ -1,13 +1,16 @@
+import { createFakeClock } from '../../../dev/standIns/clock.ts';
 import { dropRequest, failWith, loseReply } from '../../../dev/standIns/network.ts';
 import { signInDirectly } from '../../../dev/server/caller.ts';
 import { addMedication, AMOXICILLIN, doseOf } from '../../../tests/support/doses.ts';
 import { prepareDevice } from '../../../tests/support/phone.tsx';
 import { launchStoreOn } from '../../../tests/support/phoneStore.ts';
 import { gatherRiveras } from '../../../tests/support/riveras.ts';
+import { at } from '../../../tests/support/time.ts';
 import { setUpWorld } from '../../../tests/support/world.ts';
 import { logDose } from '../doses/logDose.ts';
 import { selectDoses } from '../doses/selectors.ts';
 import { beginSession, forgetSession } from '../session/signInAndOut.ts';
+import { correctedNow } from '../sync/clockLag.ts';
 import { syncNow } from '../sync/syncNow.ts';
 import { clearQueue } from './entries.ts';
 
@@ -194,6 +197,17 @@ test("clearing a user's queue empties the disk and the store", async () => {
   await phone.dispatch(clearQueue(sam.id));
 
   expect([await phone.keysOnDisk(), phone.getState().queue]).toEqual([[], []]);
+});
+
+test('a slow clock stays corrected when the app is started again offline', async () => {
+  const { sam } = await gatherRiveras(world);
+  const device = { ...(await prepareDevice(world, sam)), clock: createFakeClock(at('04:00')) };
+  await phoneOf(sam, device);
+  device.network.setAirplaneMode(true);
+
+  const restarted = await phoneOf(sam, device);
+
+  expect(restarted.dispatch(correctedNow())).toBe(at('09:00'));
 });
 
 test('a burst of reasons to sync makes one request', async () => {
