@@ -1,4 +1,4 @@
-import { plusDays, weekdayOf, type PlainDate } from '../time/dates.ts';
+import { daysFrom, plusDays, weekdayOf, type PlainDate } from '../time/dates.ts';
 import { timeAt } from '../time/zones.ts';
 import { calendarDays } from './days.ts';
 import { isCustodyBlock, type FamilyEvent } from './event.ts';
@@ -39,4 +39,20 @@ export const currentSchedule = (
     childIds: childIds.filter(id => nightsOf(id).join() === nights.join()),
     location: stay.block.event.location,
   };
+};
+
+/**
+ * The schedule's nights once it starts on another date. If it carries on the family's rotation,
+ * its weeks change places as needed, so that a later start gives nobody the other's weekends.
+ */
+export const nightsFromNewStart = (
+  events: readonly FamilyEvent[],
+  { nights, childIds, startDate }: Pick<CustodySchedule, 'nights' | 'childIds' | 'startDate'>,
+  newStart: PlainDate,
+  zone: string,
+): string[] => {
+  const current = currentSchedule(events, childIds, startDate, zone);
+  const carriesOn = current?.nights.join() === nights.join();
+  const isOtherWeek = daysFrom(mondayOf(startDate), mondayOf(newStart)) % SCHEDULE_NIGHTS !== 0;
+  return carriesOn && isOtherWeek ? [...nights.slice(7), ...nights.slice(0, 7)] : nights;
 };

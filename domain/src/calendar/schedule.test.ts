@@ -4,11 +4,12 @@ import { aBlock, afterChange, wallText, withSchedule } from '../../../tests/supp
 import { at, NEW_YORK } from '../../../tests/support/time.ts';
 import { daysFrom, plusDays } from '../time/dates.ts';
 import { spanOfDays } from '../time/zones.ts';
-import { currentSchedule, mondayOf } from './currentSchedule.ts';
+import { currentSchedule, mondayOf, nightsFromNewStart } from './currentSchedule.ts';
 import { planDeletion, planEdit, planNewEvent } from './edits.ts';
 import { fieldsOfForm, formOfOccurrence } from './eventForm.ts';
 import { occurrencesIn } from './occurrences.ts';
 import { findOverlap } from './overlap.ts';
+import { nightsOfPattern } from './schedule.ts';
 import { custodyTimeline, parentAt } from './timeline.ts';
 
 const BOTH = ['mia', 'leo'];
@@ -74,6 +75,22 @@ describe('the current schedule', () => {
       transferTime: '08:30',
       childIds: ['mia'],
     });
+  });
+
+  test.each([
+    ['2027-01-20', 'alex'],
+    ['2027-01-27', 'sam'],
+  ])('moved to start on %s leaves that week with %s', (newStart, parentId) => {
+    const current = currentSchedule(events, BOTH, '2027-01-13', NEW_YORK);
+
+    expect(nightsFromNewStart(events, current, newStart, NEW_YORK)[0]).toBe(parentId);
+  });
+
+  test('has no say in the weeks of a different pattern', () => {
+    const nights = nightsOfPattern('2-2-3', ['alex', 'sam']);
+    const schedule = { nights, childIds: ['mia'], startDate: '2027-01-13' };
+
+    expect(nightsFromNewStart(events, schedule, '2027-01-20', NEW_YORK)).toEqual(nights);
   });
 
   test('is null while some nights are not scheduled', () => {

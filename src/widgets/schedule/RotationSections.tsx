@@ -32,9 +32,10 @@ export const RotationSections = ({
   const { t } = useTranslation('calendar');
   const names = useNames();
   const [pair, setPair] = useState(() => distinct([...nights, ...parentIds]).slice(0, 2));
+  const switched = [...pair].reverse();
 
   const matches = (name: CustodyPattern): boolean =>
-    nightsOfPattern(name, pair).join() === nights.join();
+    [pair, switched].some(order => nightsOfPattern(name, order).join() === nights.join());
   const pattern = CUSTODY_PATTERNS.find(({ name }) => matches(name))?.name;
 
   const changePair = (chosen: string[]): void => {
@@ -83,7 +84,7 @@ export const RotationSections = ({
           look="accent"
           icon={ArrowLeftRight}
           label={t('schedule.switchParents')}
-          onPress={() => changePair([...pair].reverse())}
+          onPress={() => changePair(switched)}
         />
       </FormSection>
     </>

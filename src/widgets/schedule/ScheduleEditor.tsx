@@ -1,5 +1,11 @@
-import { custodyScheduleSchema, mondayOf, planSchedule, weekdayOf } from '@twinporch/domain';
-import type { CustodySchedule } from '@twinporch/domain';
+import {
+  custodyScheduleSchema,
+  mondayOf,
+  nightsFromNewStart,
+  planSchedule,
+  weekdayOf,
+} from '@twinporch/domain';
+import type { CustodySchedule, PlainDate } from '@twinporch/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +22,8 @@ import { useTimeFormat } from '../../features/time/useTimeFormat.ts';
 import { Columns } from '../../shared/ui/Columns.tsx';
 import { Hint } from '../../shared/ui/Field.tsx';
 import { FormSection } from '../../shared/ui/Section.tsx';
-import { FormCheckChips, FormDate, FormText, FormTime } from '../fields/FormFields.tsx';
+import { FormCheckChips, FormText, FormTime } from '../fields/FormFields.tsx';
+import { DateField } from '../fields/MomentFields.tsx';
 import { ConfirmSheet } from '../page/ConfirmSheet.tsx';
 import { EditorPage } from '../page/EditorPage.tsx';
 import { ZoneNote } from '../time/ZoneNote.tsx';
@@ -48,10 +55,15 @@ export const ScheduleEditor = ({ parentIds }: { parentIds: string[] }) => {
     },
   });
   const { control, formState, setValue, watch } = editor.form;
-  const [nights, startDate] = watch(['nights', 'startDate']);
+  const [nights, startDate, childIds] = watch(['nights', 'startDate', 'childIds']);
   const monday = mondayOf(startDate);
   const firstParent = names.person(nights[weekdayOf(startDate) - 1] ?? null);
   useEventsFrom(startDate);
+
+  const startOn = (date: PlainDate): void => {
+    setValue('nights', nightsFromNewStart(events, { nights, childIds, startDate }, date, zone));
+    setValue('startDate', date, { shouldDirty: true, shouldValidate: true });
+  };
 
   return (
     <EditorPage title={t('schedule.title')} editor={editor} saveLabel={t('schedule.save')}>
@@ -64,7 +76,12 @@ export const ScheduleEditor = ({ parentIds }: { parentIds: string[] }) => {
       />
       <FormSection>
         <Columns>
-          <FormDate control={control} name="startDate" label={t('schedule.starts')} />
+          <DateField
+            label={t('schedule.starts')}
+            value={startDate}
+            error={formState.errors.startDate?.message}
+            onChange={startOn}
+          />
           <FormTime control={control} name="transferTime" label={t('editor.transferTime')} />
         </Columns>
         <Hint>{t('schedule.firstWeek', { monday: format.date(monday), parent: firstParent })}</Hint>
