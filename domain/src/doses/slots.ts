@@ -3,7 +3,6 @@ import { HOUR, MINUTE, toInstant, type Instant, type Span } from '../time/instan
 import { dateAt, instantAt } from '../time/zones.ts';
 import { dosesBetween, type Dose } from './dose.ts';
 import type { Medication } from './medication.ts';
-import { dosesOfMedicine, type DoseLog } from './medicine.ts';
 import { scheduledInstants, scheduleOf } from './schedule.ts';
 
 /** How far from its time, either way and inclusive, a dose fills a slot. */
@@ -41,11 +40,11 @@ const plannedSlots = (medication: Medication, span: Span, zone: string): Planned
   }));
 };
 
-/** The sort is stable, so a tie goes to the earlier one. */
-const nearestInReach = ({ givenAt }: Dose, planned: PlannedSlot[]): Instant | undefined => {
-  const distanceTo = (slot: PlannedSlot): number => Math.abs(slot.at - toInstant(givenAt));
+/** The nearest slot within reach. The sort is stable, so a tie goes to the earlier one. */
+const slotFilledAt = (givenAt: Instant, planned: PlannedSlot[]): PlannedSlot | undefined => {
+  const distanceTo = (slot: PlannedSlot): number => Math.abs(slot.at - givenAt);
   const inReach = planned.filter(slot => distanceTo(slot) <= SLOT_REACH);
-  return sortedBy(inReach, distanceTo)[0]?.at;
+  return sortedBy(inReach, distanceTo)[0];
 };
 
 const unfilledStatus = (at: Instant, now: Instant): SlotStatus => {
@@ -53,10 +52,13 @@ const unfilledStatus = (at: Instant, now: Instant): SlotStatus => {
   return now <= at + SLOT_REACH ? 'due' : 'missed';
 };
 
-/** A medication's slots in a span, in order. The doses must reach `SLOT_REACH` past both ends. */
+/**
+ * A medication's slots in a span, in order. `doses` may hold other medications' too, and must
+ * reach `SLOT_REACH` past both ends of the span.
+ */
 export const slotsIn = (
   medication: Medication,
-  { medications, doses }: DoseLog,
+  doses: readonly Dose[],
   span: Span,
   now: Instant,
   zone: string,
@@ -64,34 +66,34 @@ export const slotsIn = (
   // A dose in reach of the span may be nearer to a slot outside it.
   const around = { start: span.start - 2 * SLOT_REACH, end: span.end + 2 * SLOT_REACH };
   const planned = plannedSlots(medication, around, zone);
-  if (planned.length === 0) return [];
-
-  // A dose answers one time of day, and its own medication's times come before a namesake's.
-  const timeAnsweredBy = (dose: Dose): Instant | undefined => {
-    const own = medications.find(({ id, active }) => active && id === dose.medicationId);
-    const ownSlots = own ? plannedSlots(own, around, zone) : [];
-    return nearestInReach(dose, ownSlots) ?? nearestInReach(dose, planned);
-  };
-  const nearby = { medications, doses: dosesBetween(doses, around.start, around.end) };
-  const filled = new Set(dosesOfMedicine(medication, nearby).map(timeAnsweredBy));
+  const filled = new Set(
+    dosesBetween(doses, around.start, around.end)
+      .filter(dose => dose.medicationId === medication.id)
+      .map(dose => slotFilledAt(toInstant(dose.givenAt), planned)),
+  );
 
   return planned
-    .filter(({ at }) => at >= span.start && at < span.end)
-    .filter(({ at, isOwed }) => isOwed || filled.has(at))
-    .map(({ at }) => ({
+    .filter(slot => slot.at >= span.start && slot.at < span.end)
+    .filter(slot => slot.isOwed || filled.has(slot))
+    .map(slot => ({
       medication,
-      at,
-      status: filled.has(at) ? 'given' : unfilledStatus(at, now),
+      at: slot.at,
+      status: filled.has(slot) ? 'given' : unfilledStatus(slot.at, now),
     }));
 };
 
 /** Today's missed slots, those due now, and those of the next 12 hours, in order. */
-export const slotsForToday = (log: DoseLog, now: Instant, zone: string): Slot[] => {
+export const slotsForToday = (
+  medications: readonly Medication[],
+  doses: readonly Dose[],
+  now: Instant,
+  zone: string,
+): Slot[] => {
   const midnight = instantAt(dateAt(now, zone), '00:00', zone);
   const span = { start: Math.min(midnight, now - SLOT_REACH), end: now + TODAY_LOOKS_AHEAD + 1 };
-  const slots = log.medications
+  const slots = medications
     .filter(medication => medication.active)
-    .flatMap(medication => slotsIn(medication, log, span, now, zone))
+    .flatMap(medication => slotsIn(medication, doses, span, now, zone))
     .filter(slot => slot.status !== 'given');
   return sortedBy(slots, slot => slot.at);
 };

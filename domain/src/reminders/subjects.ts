@@ -62,7 +62,7 @@ export const transferSubjects = (agenda: Agenda, span: Span, zone: string): Subj
 
 export const doseSubjects = (agenda: Agenda, span: Span, now: Instant, zone: string): Subject[] =>
   agenda.medications
-    .flatMap(medication => slotsIn(medication, agenda, span, now, zone))
+    .flatMap(medication => slotsIn(medication, agenda.doses, span, now, zone))
     .filter(slot => slot.status !== 'given')
     .map(({ at, medication: { id, familyId, childId, createdAt } }) => ({
       category: 'medication',

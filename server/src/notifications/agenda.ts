@@ -1,6 +1,5 @@
 import {
   agendaBoundsAt,
-  distinct,
   REMINDER_CATEGORIES,
   REMINDER_HORIZON,
   remindersAt,
@@ -58,12 +57,11 @@ const readDosing = async ({ db, vault, familyId, now }: FamilySource): Promise<D
     .execute();
   if (medications.length === 0) return NO_DOSING;
 
-  // By child, because a dose of a stopped medication can fill a namesake's slot.
-  const childIds = distinct(medications.map(({ childId }) => childId));
+  const medicationIds = medications.map(({ id }) => id);
   const doses = await db
     .selectFrom('doses')
     .selectAll()
-    .where('childId', 'in', childIds)
+    .where('medicationId', 'in', medicationIds)
     .where('givenAt', '>=', toIso(agendaBoundsAt(now).dosesFrom))
     .execute();
   return {

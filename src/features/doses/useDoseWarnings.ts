@@ -40,7 +40,7 @@ const nextClearSlot = (
   now: Instant,
   zone: string,
 ): Instant | null => {
-  const slots = slotsIn(medication, log, { start: now, end: now + DAY }, now, zone);
+  const slots = slotsIn(medication, log.doses, { start: now, end: now + DAY }, now, zone);
   const next = slots.find(slot => slot.status === 'upcoming');
   if (!next) return null;
   const withReported = { ...log, doses: [...log.doses, ...clashes] };

@@ -8,7 +8,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { selectDoseLog } from '../../features/doses/selectors.ts';
+import { selectDoses } from '../../features/doses/selectors.ts';
 import { selectZone } from '../../features/records/selectors.ts';
 import { useSelect } from '../../features/store/hooks.ts';
 import { useNow, useToday } from '../../features/time/useNow.ts';
@@ -31,15 +31,18 @@ export const SlotTiles = ({ medication }: { medication: Medication }) => {
   const { fontScale } = useWindowDimensions();
   const format = useTimeFormat();
   const zone = useSelect(selectZone);
-  const log = useSelect(selectDoseLog);
+  const doses = useSelect(selectDoses);
   const now = useNow();
   const today = useToday();
 
   const day = spanOfDays(today, today, zone);
-  const sinceLastNight = { ...day, start: day.start - SLOT_REACH };
-  const slots = slotsIn(medication, log, sinceLastNight, now, zone).filter(
-    slot => slot.at >= day.start || slot.status === 'due',
-  );
+  const slots = slotsIn(
+    medication,
+    doses,
+    { ...day, start: day.start - SLOT_REACH },
+    now,
+    zone,
+  ).filter(slot => slot.at >= day.start || slot.status === 'due');
   if (slots.length === 0) return null;
 
   return (
