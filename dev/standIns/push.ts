@@ -28,6 +28,7 @@ export const createFakePush = (): FakePush => {
       return push.setting === 'granted' ? token : null;
     },
     show: async message => void push.shown.push(message),
+    dismissAll: async () => void push.shown.splice(0),
     onReceive: listener => {
       onTap = listener;
       heldTaps.splice(0).forEach(listener);

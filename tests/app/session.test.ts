@@ -91,6 +91,16 @@ test('an expired session goes to Sign in and wipes the cache', async () => {
   expect(await phone.device.storage.cache.getAllKeys()).toEqual([]);
 });
 
+test('the end of a session takes down notifications, which name the children', async () => {
+  const device = await usedDevice();
+  await device.push.show({ text: 'Medication due for Mia' });
+  await world.server.database.deleteFrom('sessions').execute();
+
+  await launchOn(device).findByText('Send code');
+
+  expect(device.push.shown).toEqual([]);
+});
+
 test('a token that outlived a reinstall does not sign anyone in', async () => {
   const device = await prepareDevice(world, await world.signIn());
   await device.storage.cache.clear();

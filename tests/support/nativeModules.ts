@@ -24,6 +24,7 @@ export const native = {
   NotifeeApiModule: {
     ...emitter(),
     getConstants: () => ({ ANDROID_API_LEVEL: 36 }),
+    cancelDisplayedNotifications: jest.fn(async () => {}),
     createChannel: jest.fn(async () => {}),
     displayNotification: jest.fn(async () => {}),
     getInitialNotification: jest.fn(async () => null),

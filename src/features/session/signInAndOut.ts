@@ -44,10 +44,11 @@ export const beginSession =
 /** Wipes the cache. The queue stays on disk, for when the same person signs in again. */
 export const forgetSession =
   (): Thunk =>
-  async (dispatch, _, { cacheLock, keychain, storage }) => {
+  async (dispatch, _, { cacheLock, keychain, push, storage }) => {
     dispatch(signedOut());
     await cacheLock.runExclusive(() => storage.cache.clear());
     await keychain.forgetToken();
+    await push.dismissAll();
   };
 
 export const signOut =

@@ -11,6 +11,8 @@ export type PushService = {
   /** Asks for the system's permission. Gives this phone's token, or null when it is denied. */
   register: () => Promise<string | null>;
   show: (message: PushMessage) => Promise<void>;
+  /** Takes the app's notifications off the screen. */
+  dismissAll: () => Promise<void>;
   /** A notification that the person tapped, the one that launched the app included. */
   onReceive: Subscribe<PushMessage>;
 };

@@ -131,3 +131,9 @@ test('the tap that launched the app arrives once, though it is reported twice', 
 
   expect(taps).toEqual([DOSE_DUE]);
 });
+
+test('dismissing asks the system to take down what it shows', async () => {
+  await launch().dismissAll();
+
+  expect(system.cancelDisplayedNotifications).toHaveBeenCalledTimes(1);
+});

@@ -99,5 +99,6 @@ export const createSystemPush = (settings: KeyValueStore): PushService => ({
   permission: readPermission,
   register: async () => ((await obtainPermission()) ? installationToken(settings) : null),
   show,
+  dismissAll: () => notifications.cancelDisplayedNotifications(),
   onReceive: watchTaps(),
 });
