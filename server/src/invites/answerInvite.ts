@@ -39,6 +39,16 @@ const findPendingInvite = async (guest: Reader, token: string): Promise<PendingI
   return { ...invite, familyName, inviter, alreadyMember };
 };
 
+/** Asked under the family's lock, so that of two guests only the first finds the invite pending. */
+const checkStillPending = async ({ db }: Reader, id: string): Promise<void> => {
+  await db
+    .selectFrom('invites')
+    .select('id')
+    .where('id', '=', id)
+    .where('status', '=', 'pending')
+    .executeTakeFirstOrThrow(() => noLongerValid());
+};
+
 export const previewInvite = async (guest: Reader, token: string): Promise<InvitePreview> => {
   const invite = await findPendingInvite(guest, token);
   const { familyId, familyName, role, inviter, alreadyMember } = invite;
@@ -52,12 +62,12 @@ export const acceptInvite = async (
   displayName: string,
 ): Promise<string> => {
   await lockUser(guest);
-  const { familyId, alreadyMember } = await findPendingInvite(guest, token);
+  const invite = await findPendingInvite(guest, token);
+  const { id, familyId, role, childIds, inviter, alreadyMember } = invite;
   if (alreadyMember) return familyId;
 
   const family = await raiseRevision(guest, familyId);
-  // Read again under the family's lock, so that of two guests only the first finds it pending.
-  const { id, role, childIds, inviter } = await findPendingInvite(guest, token);
+  await checkStillPending(guest, id);
   checkEntitled(family, guest.now, 'You can join once this family’s owner has subscribed.');
 
   const newcomer = { ...guest, ...family, familyId, role };
@@ -71,10 +81,10 @@ export const acceptInvite = async (
 };
 
 export const declineInvite = async (guest: Reader, token: string): Promise<void> => {
-  const { familyId, alreadyMember } = await findPendingInvite(guest, token);
+  const { id, familyId, alreadyMember } = await findPendingInvite(guest, token);
   if (alreadyMember) return;
 
   const { revision } = await raiseRevision(guest, familyId);
-  const { id } = await findPendingInvite(guest, token);
+  await checkStillPending(guest, id);
   await closeInvite({ db: guest.db, familyId, revision }, id, 'declined');
 };
