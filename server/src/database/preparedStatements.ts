@@ -4,7 +4,7 @@ import type { PostgresCursor, PostgresPool, PostgresQueryResult } from 'kysely';
 import pg from 'pg';
 
 // A list makes another statement for each length, so long ones are not kept.
-const MAX_PARAMETERS = 32;
+const MAX_PARAMETERS = 300;
 const RESULT_COLUMNS_CHANGED = '0A000';
 
 /**

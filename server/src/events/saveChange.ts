@@ -41,21 +41,28 @@ const explainForeignChild = (error: unknown): never => {
   throw isForeign ? invalid('childIds', 'Choose a child of this family') : error;
 };
 
-const insertEvents = async (writer: Writer, events: FamilyEvent[]): Promise<void> => {
+const writeEvents = async (writer: Writer, events: FamilyEvent[]): Promise<void> => {
   const { db, familyId } = writer;
   const rows = events.map(event => rowOf(writer, event));
+  const newValues = Object.keys(rows[0] ?? {}).map(name => [name, sql.ref(`excluded.${name}`)]);
   const eventIds = events.flatMap(event => event.childIds.map(() => event.id));
   const childIds = events.flatMap(event => event.childIds);
 
   await db
-    .with('inserted', query => query.insertInto('events').values(rows))
+    .with('written', query =>
+      query
+        .insertInto('events')
+        .values(rows)
+        .onConflict(conflict => conflict.column('id').doUpdateSet(Object.fromEntries(newValues))),
+    )
     .with('links', query =>
       query
         .insertInto('eventChildren')
         .columns(['familyId', 'eventId', 'childId'])
         .expression(
           sql`select ${familyId}, * from unnest(${eventIds}::uuid[], ${childIds}::uuid[])`,
-        ),
+        )
+        .onConflict(conflict => conflict.doNothing()),
     )
     .selectNoFrom(newsOf(writer, events).as('news'))
     .execute()
@@ -78,7 +85,12 @@ const removeEvents = async (writer: Writer, events: FamilyEvent[]): Promise<void
   `.execute(db);
 };
 
-/** Gives the events that the change placed. An edited event is written anew under its id. */
+const idAndChildren = ({ id, childIds }: FamilyEvent): string => `${id} ${childIds.toSorted()}`;
+
+/**
+ * Gives the events that the change placed. An event whose children change is removed and written
+ * anew under its id, so that it leaves the phones that may no longer see it.
+ */
 export const saveChange = async (
   writer: Writer,
   change: CalendarChange,
@@ -86,10 +98,12 @@ export const saveChange = async (
   const placed = change.placed.map(draft => stamped(writer, draft));
   const remains = change.remains.map(draft => stamped(writer, draft));
   const saved = [...remains, ...placed];
+  const staying = new Set(saved.map(idAndChildren));
+  const removed = change.replaced.filter(event => !staying.has(idAndChildren(event)));
 
-  if (change.replaced.length > 0) await removeEvents(writer, change.replaced);
+  if (removed.length > 0) await removeEvents(writer, removed);
   for (let from = 0; from < saved.length; from += EVENTS_A_STATEMENT) {
-    await insertEvents(writer, saved.slice(from, from + EVENTS_A_STATEMENT));
+    await writeEvents(writer, saved.slice(from, from + EVENTS_A_STATEMENT));
   }
   return placed;
 };
