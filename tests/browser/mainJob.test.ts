@@ -6,7 +6,9 @@ let seen;
 // Vite cannot be loaded inside Jest, so the story runs in a process of its own.
 beforeAll(async () => {
   const story = ['--import', 'tsx', 'tests/browser/mainJob.mts'];
-  const { stdout } = await promisify(execFile)(process.execPath, story);
+  // With Jest's NODE_ENV, Reanimated would put its mock timers into the real browser.
+  const env = { ...process.env, NODE_ENV: 'development' };
+  const { stdout } = await promisify(execFile)(process.execPath, story, { env });
   seen = JSON.parse(stdout.trim().split('\n').at(-1));
 }, 300_000);
 
