@@ -28,16 +28,6 @@ export type BrowserPhone = {
 
 const onTop = (matches: Locator): Locator => matches.filter({ visible: true }).last();
 
-/** Playwright would type into a sheet that is still below the screen, which no person can. */
-const slidIn = async (control: Locator): Promise<void> => {
-  await control
-    .page()
-    .waitForFunction(
-      element => element && element.getBoundingClientRect().bottom <= innerHeight,
-      await control.elementHandle(),
-    );
-};
-
 export const phoneIn = (page: Page): BrowserPhone => {
   const press: BrowserPhone['press'] = name => {
     const controls = CONTROL_ROLES.map(role => page.getByRole(role, { name, exact: true }));
@@ -52,7 +42,6 @@ export const phoneIn = (page: Page): BrowserPhone => {
     type,
     pick: async (label, value) => {
       await press(new RegExp(`^${label}, `));
-      await slidIn(onTop(page.getByRole('button', { name: 'Done' })));
       await type(/^(Date|Time) as/, value);
       await press('Done');
     },
