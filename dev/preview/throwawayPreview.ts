@@ -15,7 +15,7 @@ const FIRST_LOAD_MS = 180_000;
 /** The bottom sheet's browser build prints this whenever a sheet opens. */
 const LIBRARY_WARNING = 'could not find scrollable ref!';
 
-export type ThrowawayPreview = {
+type ThrowawayPreview = {
   server: FastifyInstance;
   inbox: Inbox;
   /** The errors and warnings that the phones printed. */

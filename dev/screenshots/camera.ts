@@ -17,7 +17,7 @@ const CONTRAST_AND_LABEL_RULES = [
   'link-name',
 ];
 
-export type Camera = {
+type Camera = {
   /** Writes docs/screens/NAME.png, and the same on a small phone to build/screens/. */
   shoot: (phone: BrowserPhone, name: string) => Promise<void>;
   /** The contrast and label faults that axe-core found on the screens. */

@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { openSession } from '../../server/src/auth/sessions.ts';
 
-export type Reply<Body> = { status: number; body: Body };
+type Reply<Body> = { status: number; body: Body };
 
 type Call = <Body>(path: string, body?: object) => Promise<Reply<Body>>;
 

@@ -3,7 +3,7 @@ import type { Instant } from '@twinporch/domain';
 import type { Clock } from '../../src/shared/device/services.ts';
 import { createSignal } from './signal.ts';
 
-export type FakeClock = Clock & { set: (now: Instant) => void; advance: (ms: number) => void };
+type FakeClock = Clock & { set: (now: Instant) => void; advance: (ms: number) => void };
 
 /** Stands still until it is moved. It serves the server and the app alike. */
 export const createFakeClock = (start: Instant): FakeClock => {

@@ -2,7 +2,7 @@ import type { PushMessage } from '@twinporch/domain';
 
 import type { PushService } from '../../server/src/live/push.ts';
 
-export type RecordingPush = PushService & { sent: (PushMessage & { userId: string })[] };
+type RecordingPush = PushService & { sent: (PushMessage & { userId: string })[] };
 
 /** The server's side of push, kept in memory. */
 export const createRecordingPush = (): RecordingPush => {

@@ -1,5 +1,5 @@
 /** Listeners, and the means to call them. */
-export type Signal<Value> = {
+type Signal<Value> = {
   subscribe: (listener: (value: Value) => void) => () => void;
   emit: (value: Value) => void;
 };

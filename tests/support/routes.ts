@@ -7,7 +7,7 @@ import { addTask } from './tasks.ts';
 import { isoAt, NEW_YORK, TODAY } from './time.ts';
 
 /** These take no bearer token. `/live` asks for one in its first message. */
-export const PUBLIC_ROUTES = [
+const PUBLIC_ROUTES = [
   'GET /health',
   'GET /invite/:token',
   'GET /live',

@@ -13,7 +13,7 @@ const SERVICE_RESTART_CLOSE_CODE = 1012;
 type Line = { socket: WebSocket; sessionId: string };
 
 /** The signed-in sockets of this process. */
-export type Switchboard = {
+type Switchboard = {
   plugIn: (socket: WebSocket, session: Session) => void;
   deliver: (news: Broadcast) => void;
   /** A phone whose socket closes reconnects and catches up. */

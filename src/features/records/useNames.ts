@@ -7,7 +7,7 @@ import { useSelect } from '../store/hooks.ts';
 import { listOf } from '../translations/phrases.ts';
 import { selectChildren, selectPeople } from './selectors.ts';
 
-export type Names = {
+type Names = {
   person: (userId: string | null) => string;
   /** One letter, or two where another person's name starts with the same one. */
   initial: (userId: string | null) => string;

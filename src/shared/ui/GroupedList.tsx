@@ -6,7 +6,7 @@ import { ADD_BUTTON_CLEARANCE } from './AddButton.tsx';
 import { GroupTitle, type GroupHeading } from './Group.tsx';
 
 /** A group has at least one item. */
-export type ListGroup<Item> = GroupHeading & { key: string; data: Item[] };
+type ListGroup<Item> = GroupHeading & { key: string; data: Item[] };
 
 type GroupedListProps<Item> = {
   groups: ListGroup<Item>[];
