@@ -2,12 +2,12 @@ import { sortedBy, type Deletion, type Dose, type PlainMonth } from '@twinporch/
 
 import { readJson, readManyJson, writeJson } from '../../shared/device/json.ts';
 import type { KeyValueStore } from '../../shared/device/services.ts';
+import { cacheKeys, FAMILY_PREFIX, OVERVIEW } from './cacheKeys.ts';
 import { inPieces } from './inPieces.ts';
 import type { Overview, Shelved, ShelvedKind } from './records.ts';
-import { canMove, placementsOf, type Shelf } from './shelves.ts';
+import { reshelve } from './reshelve.ts';
+import { placementsOf, type Shelf } from './shelves.ts';
 
-const FAMILY_PREFIX = 'family/';
-const OVERVIEW = 'overview';
 /** Android 11's SQLite takes at most 999 keys in one statement. */
 const KEYS_AT_ONCE = 900;
 
@@ -53,80 +53,32 @@ export const dropFamiliesExcept = (store: KeyValueStore, familyIds: string[]): P
 
 export const familyCache = (disk: KeyValueStore, familyId: string): FamilyCache => {
   const store = inPieces(disk);
-  const prefix = `${FAMILY_PREFIX}${familyId}/`;
-  const overviewKey = prefix + OVERVIEW;
-  const lastDosesKey = `${prefix}lastDoses`;
-  const listKey = (kind: ShelvedKind): string => `${prefix}${kind}/shelves`;
-  const shelfKey = (kind: ShelvedKind, shelf: Shelf): string => `${prefix}${kind}/shelf/${shelf}`;
-  // The index says which shelf a record is on, so that an edit can move it. It is split by id.
-  const indexKey = (kind: ShelvedKind, id: string): string =>
-    `${prefix}${kind}/index/${id.slice(0, 2)}`;
+  const keys = cacheKeys(familyId);
 
   const listShelves = async (kind: ShelvedKind): Promise<Shelf[]> =>
-    (await readJson<Shelf[]>(store, listKey(kind))) ?? [];
-
-  const write = async ({
-    overview,
-    lastDoses,
-    deletions = [],
-    ...records
-  }: CacheUpdate): Promise<void> => {
-    const placements = placementsOf(records);
-    const movable = placements.filter(canMove);
-    const touched = [...deletions, ...movable.map(({ kind, record }) => ({ kind, id: record.id }))];
-    const indexes = await readManyJson<Record<string, Shelf>>(
-      store,
-      touched.map(({ kind, id }) => indexKey(kind, id)),
-    );
-    const outdated = touched.flatMap(({ kind, id }) => {
-      const shelf = indexes[indexKey(kind, id)]?.[id];
-      return shelf ? [{ kind, id, shelf }] : [];
-    });
-    const shelves = await readManyJson<Record<string, unknown>>(
-      store,
-      [...outdated, ...placements].map(({ kind, shelf }) => shelfKey(kind, shelf)),
-    );
-    const lists = await readManyJson<Shelf[]>(
-      store,
-      placements.map(({ kind }) => listKey(kind)),
-    );
-
-    for (const { kind, id, shelf } of outdated) {
-      delete shelves[shelfKey(kind, shelf)]?.[id];
-      delete indexes[indexKey(kind, id)]?.[id];
-    }
-    for (const { kind, shelf, record } of placements) {
-      if (!shelves[shelfKey(kind, shelf)]) (lists[listKey(kind)] ??= []).push(shelf);
-      (shelves[shelfKey(kind, shelf)] ??= {})[record.id] = record;
-    }
-    for (const { kind, shelf, record } of movable) {
-      (indexes[indexKey(kind, record.id)] ??= {})[record.id] = shelf;
-    }
-    await writeJson(store, {
-      ...shelves,
-      ...indexes,
-      ...lists,
-      ...(lastDoses && { [lastDosesKey]: lastDoses }),
-      [overviewKey]: overview,
-    });
-  };
+    (await readJson<Shelf[]>(store, keys.list({ kind }))) ?? [];
 
   return {
-    readOverview: () => readJson(store, overviewKey),
-    readLastDoses: async () => (await readJson<Dose[]>(store, lastDosesKey)) ?? [],
+    readOverview: () => readJson(store, keys.overview),
+    readLastDoses: async () => (await readJson<Dose[]>(store, keys.lastDoses)) ?? [],
     readShelves: async <Kind extends ShelvedKind>(
       kind: Kind,
       from: PlainMonth,
       before?: PlainMonth,
     ) => {
-      const keys = (await listShelves(kind))
+      const wanted = (await listShelves(kind))
         .filter(shelf => shelf >= from && (!before || shelf < before))
-        .map(shelf => shelfKey(kind, shelf));
-      const shelves = await readManyJson<Record<string, Shelved[Kind][number]>>(store, keys);
+        .map(shelf => keys.shelf({ kind, shelf }));
+      const shelves = await readManyJson<Record<string, Shelved[Kind][number]>>(store, wanted);
       return Object.values(shelves).flatMap(shelf => Object.values(shelf));
     },
     listShelves,
-    write,
-    clear: () => removeKeys(disk, key => key.startsWith(prefix)),
+    write: async ({ overview, lastDoses, deletions = [], ...records }) =>
+      writeJson(store, {
+        ...(await reshelve(store, keys, { placements: placementsOf(records), deletions })),
+        ...(lastDoses && { [keys.lastDoses]: lastDoses }),
+        [keys.overview]: overview,
+      }),
+    clear: () => removeKeys(disk, key => key.startsWith(keys.prefix)),
   };
 };

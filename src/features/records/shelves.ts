@@ -6,7 +6,7 @@ import type { Shelved, ShelvedKind } from './records.ts';
 /** The UTC month in which a record stops mattering, so that launch can leave the past on disk. */
 export type Shelf = PlainMonth | `ongoing-${string}`;
 
-type Placement = { kind: ShelvedKind; shelf: Shelf; record: { id: string } };
+export type Placement = { kind: ShelvedKind; shelf: Shelf; record: { id: string } };
 
 /**
  * For a record that has no end yet. These shelves sort after every month, and are split by id
