@@ -10,6 +10,8 @@ import {
 import { idParams, type Routes } from '../http/routes.ts';
 import { addTask, changeTaskStatus, deleteTask, editTask } from './queries.ts';
 
+const editSchema = taskSchema.extend({ status: statusChangeSchema.shape.status.optional() });
+
 export const taskRoutes: Routes = async server => {
   const { store, services } = server;
 
@@ -24,9 +26,14 @@ export const taskRoutes: Routes = async server => {
 
   server.put(
     '/tasks/:id',
-    { schema: { params: idParams, body: taskSchema } },
-    ({ userId, params: { id }, body }) =>
-      store.write({ userId, table: 'tasks', id }, writer => editTask(writer, id, body)),
+    { schema: { params: idParams, body: editSchema } },
+    ({ userId, params: { id }, body: { status, ...fields } }) =>
+      store.write({ userId, table: 'tasks', id }, async writer => {
+        const task = await editTask(writer, id, fields);
+        // An edit made from an older copy of the task must not undo its completion.
+        if (status !== 'done') return task;
+        return changeTaskStatus(writer, id, { status, changedAt: toIso(writer.now) });
+      }),
   );
 
   server.delete(

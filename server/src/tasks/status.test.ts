@@ -23,6 +23,12 @@ test('a completion says who did it, and when their phone did', async () => {
   ]);
 });
 
+test('a task that is sent back whole as done is completed', async () => {
+  const { body } = await family.sam.put(`/tasks/${rosasTask.id}`, { ...rosasTask, status: 'done' });
+
+  expect(body).toMatchObject({ status: 'done', completedBy: family.sam.id });
+});
+
 test("of two completions, the first one's name stays", async () => {
   await setStatus(family.sam, 'done');
 
