@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { MAX_NAME_LENGTH, requiredText } from '../fields.ts';
 import { DAY, toInstant, type Instant, type IsoInstant } from '../time/instants.ts';
-import { isKnownZone } from '../time/zones.ts';
+import { inProperCase, isKnownZone } from '../time/zones.ts';
 import { displayNameField } from './member.ts';
 
 export const TRIAL_DAYS = 30;
@@ -26,7 +26,11 @@ export const familyNameSchema = z.object({
 
 export const newFamilySchema = familyNameSchema.extend({
   displayName: displayNameField,
-  timezone: z.string().trim().refine(isKnownZone, 'This time zone is not known'),
+  timezone: z
+    .string()
+    .trim()
+    .refine(isKnownZone, 'This time zone is not known')
+    .transform(inProperCase),
   /** A second try with the same one finds the family that the first made. */
   clientId: requiredText(MAX_CLIENT_ID_LENGTH, 'This is not a valid id').optional(),
 });

@@ -1,6 +1,6 @@
 import { codeAfterTyping } from './account.ts';
 import { ageOn } from './child.ts';
-import { entitlementAfter, entitlementAt, trialDaysLeft } from './family.ts';
+import { entitlementAfter, entitlementAt, newFamilySchema, trialDaysLeft } from './family.ts';
 import { inviteTokenIn } from './invite.ts';
 import { coloursOpenTo } from './member.ts';
 
@@ -74,4 +74,18 @@ test("a member may keep their colour, but not take another member's", () => {
   ];
 
   expect(coloursOpenTo('alex', members).slice(0, 3)).toEqual(['#6459F8', '#C21DB7', '#238EEB']);
+});
+
+const readZone = zone => newFamilySchema.shape.timezone.safeParse(zone);
+
+test('a zone in lower case is stored in its proper case', () => {
+  expect(readZone('america/new_york').data).toBe('America/New_York');
+});
+
+test('a zone keeps its current name', () => {
+  expect(readZone('Asia/Kolkata').data).toBe('Asia/Kolkata');
+});
+
+test('an unknown zone is refused', () => {
+  expect(readZone('Mars/Olympus').error.issues[0].message).toBe('This time zone is not known');
 });

@@ -80,3 +80,9 @@ export const spanOfDays = (first: PlainDate, last: PlainDate, zone: string): Spa
   start: wallToInstant(toDayNumber(first) * DAY, zone),
   end: wallToInstant((toDayNumber(last) + 1) * DAY, zone),
 });
+
+/** "america/new_york" as "America/New_York". The system's older name for a zone is not taken. */
+export const inProperCase = (zone: string): string => {
+  const { timeZone } = new Intl.DateTimeFormat('en-US', { timeZone: zone }).resolvedOptions();
+  return timeZone.toLowerCase() === zone.toLowerCase() ? timeZone : zone;
+};
