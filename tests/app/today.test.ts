@@ -87,6 +87,16 @@ describe('doses', () => {
     );
   });
 
+  test('in the evening, the morning’s dose says that it is tomorrow’s', async () => {
+    const { alex, mia } = await gatherRiveras(world);
+    await addMedication(alex, mia, { times: ['08:00'] });
+    world.clock.set(at('22:00'));
+
+    const phone = await openPhone(world, alex);
+
+    expect(await phone.findByText('Tomorrow')).toBeVisible();
+  });
+
   test('with several medications, Log dose offers each with its last dose', async () => {
     const { alex, sam, mia, leo } = await gatherRiveras(world);
     await addMedication(alex, mia);
