@@ -1,7 +1,7 @@
+import type { Instant } from '@twinporch/domain';
 import type { FastifyInstance } from 'fastify';
 import type { BrowserContextOptions } from 'playwright-core';
 
-import { systemClock, type Clock } from '../../server/src/clock.ts';
 import { openInbox, type Inbox } from '../server/inbox.ts';
 import { latestCode } from '../server/latestCode.ts';
 import { startLocalServer } from '../server/localServer.ts';
@@ -27,9 +27,10 @@ type ThrowawayPreview = {
 };
 
 /** The server on an empty database, the preview and Chromium, for a test or for screenshots. */
-export const startThrowawayPreview = async (
-  clock: Clock = systemClock,
-): Promise<ThrowawayPreview> => {
+export const startThrowawayPreview = async (startTime: Instant): Promise<ThrowawayPreview> => {
+  // The server's clock runs as the browser's does, or the app would take its own for wrong.
+  const shift = startTime - Date.now();
+  const clock = { now: (): Instant => Date.now() + shift };
   const browser = await launchChromium();
   const databaseUrl = await createThrowawayDatabase();
   const inbox = await openInbox();

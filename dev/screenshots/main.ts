@@ -3,14 +3,13 @@ import { endTrial } from '../preview/panelRoutes.ts';
 import { startThrowawayPreview } from '../preview/throwawayPreview.ts';
 import { addSampleFamily } from '../sample/addSampleFamily.ts';
 import { TEST_LOGINS } from '../sample/logins.ts';
-import { createFakeClock } from '../standIns/clock.ts';
 import { createCamera } from './camera.ts';
 import { CAREGIVER_TOUR, OWNER_TOUR, READ_ONLY_TOUR, type Tour } from './tours.ts';
 
 // The sample family and Chromium both take the process's zone.
 process.env.TZ = 'America/New_York';
 
-const preview = await startThrowawayPreview(createFakeClock(Date.parse('2027-01-07T09:00')));
+const preview = await startThrowawayPreview(Date.parse('2027-01-07T09:00'));
 const { shoot, faults } = createCamera();
 
 const relaunch = async (phone: BrowserPhone): Promise<void> => {

@@ -1,6 +1,5 @@
 // Two new parents, in two browser tabs, do the app's main job. Prints what they saw, as JSON.
 import { startThrowawayPreview } from '../../dev/preview/throwawayPreview.ts';
-import { createFakeClock } from '../../dev/standIns/clock.ts';
 
 const IN_NEW_YORK = { timezoneId: 'America/New_York' };
 
@@ -72,7 +71,7 @@ const shareDoses = async (alex, sam) => {
   return { history, warning, count: await alex.read('doses in the last') };
 };
 
-const preview = await startThrowawayPreview(createFakeClock(Date.parse('2027-01-07T09:00-05:00')));
+const preview = await startThrowawayPreview(Date.parse('2027-01-07T09:00-05:00'));
 try {
   const alex = await preview.signIn('alex@example.com', IN_NEW_YORK);
   const sam = await preview.signIn('sam@example.com', IN_NEW_YORK);
