@@ -34,6 +34,16 @@ test("a medication added in the editor shows with today's slots, under the aller
   expect(phone.getByText('Allergies: peanuts')).toBeVisible();
 });
 
+test("a medication added after the day's last slot shows its daily times", async () => {
+  const { alex, mia } = await gatherRiveras(world);
+  world.clock.set(at('22:00'));
+  await addMedication(alex, mia, { times: ['08:00', '20:00'] });
+
+  const phone = await openMedications(alex);
+
+  expect(await phone.findByText('Daily at 8:00 AM and 8:00 PM')).toBeVisible();
+});
+
 test('the editor points to a medication of the same name', async () => {
   const phone = await openMedications((await treatMia()).alex);
   await phone.press('Add medication');

@@ -1,4 +1,5 @@
 import {
+  isCurrentMedication,
   slotsIn,
   spanOfDays,
   SLOT_REACH,
@@ -13,6 +14,7 @@ import { selectZone } from '../../features/records/selectors.ts';
 import { useSelect } from '../../features/store/hooks.ts';
 import { useNow, useToday } from '../../features/time/useNow.ts';
 import { useTimeFormat } from '../../features/time/useTimeFormat.ts';
+import { listOf } from '../../features/translations/phrases.ts';
 import { colours, sizes, type ColourName } from '../../shared/theme.ts';
 import { Text } from '../../shared/ui/Text.tsx';
 
@@ -25,7 +27,7 @@ export const SLOT_LOOKS: Record<SlotStatus, { ground: ColourName; ink: ColourNam
   missed: { ground: 'errorTint', ink: 'error' },
 };
 
-/** Today's slots, after any of last night's that is still due. */
+/** Today's slots, after any of last night's that is still due. With none, the daily times. */
 export const SlotTiles = ({ medication }: { medication: Medication }) => {
   const { t } = useTranslation('doses');
   const { fontScale } = useWindowDimensions();
@@ -43,7 +45,17 @@ export const SlotTiles = ({ medication }: { medication: Medication }) => {
     now,
     zone,
   ).filter(slot => slot.at >= day.start || slot.status === 'due');
-  if (slots.length === 0) return null;
+  if (slots.length === 0) {
+    const times = listOf(medication.times.map(format.wallTime));
+    const isScheduled = !medication.asNeeded && isCurrentMedication(medication, today);
+    return (
+      isScheduled && (
+        <Text colour="secondary" style={styles.times}>
+          {t('slot.daily', { times })}
+        </Text>
+      )
+    );
+  }
 
   return (
     <View style={styles.tiles}>
@@ -77,5 +89,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.edge,
     paddingBottom: 10,
   },
+  times: { paddingHorizontal: sizes.inset, paddingBottom: 6 },
   tile: { flexGrow: 1, alignItems: 'center', paddingVertical: 9, borderRadius: 18 },
 });
